@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import path from 'node:path';
 import { findReleaseFaults, formatBytes } from './releaseChecks.js';
 
 const HERMESC_BY_HOST = {
