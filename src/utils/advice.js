@@ -1,0 +1,84 @@
+import { CHEMISTRIES } from '../config/chemistries';
+import { HOURS } from '../config/limits';
+import {
+  DEAD_CELL_ADVICE,
+  ENTRY_MODE,
+  STATUS,
+  STATUS_ADVICE,
+  UNBALANCED_ADVICE,
+  UNLOGGED_ADVICE,
+} from '../config/statuses';
+import { hasDeadCell, isUnbalanced, summariseCells } from './cellCheck';
+import { isOvercharged } from './statusEngine';
+import { hoursSince } from './time';
+import { formatCentivolts, formatVolts } from './volts';
+
+/** What to do with a pack, from its entry in `latestLogs`. */
+export function adviceFor(latest) {
+  if (!latest) {
+    return UNLOGGED_ADVICE;
+  }
+  const { log, cellCheck } = latest;
+  if (hasDeadCell(cellCheck)) {
+    return log.status === STATUS.CHARGED
+      ? { ...DEAD_CELL_ADVICE, tone: 'red' }
+      : DEAD_CELL_ADVICE;
+  }
+  return log.status === STATUS.STORAGE && isUnbalanced(cellCheck)
+    ? UNBALANCED_ADVICE
+    : STATUS_ADVICE[log.status];
+}
+
+function reasonFor(pack, { log, cellCheck }) {
+  const stored = log.status === STATUS.STORAGE;
+  if (hasDeadCell(cellCheck) || (stored && isUnbalanced(cellCheck))) {
+    const { lowestCell, lowestVolts } = cellCheck;
+    return `cell ${lowestCell} read ${formatVolts(lowestVolts)} V`;
+  }
+  const target = CHEMISTRIES[pack.chemistry].storageTarget * pack.cellCount;
+  return stored
+    ? STATUS_ADVICE.STORAGE.name
+    : `target ${formatCentivolts(target)} V`;
+}
+
+/** The banner for a reading, saved or not, that follows `lastCheck`. */
+export function verdictFor(pack, log, lastCheck) {
+  const cellCheck = log.cellVolts ? summariseCells(log.cellVolts) : lastCheck;
+  const { tone, icon, action } = adviceFor({ log, cellCheck });
+  const reason = reasonFor(pack, { log, cellCheck });
+  return {
+    tone,
+    icon,
+    title: action,
+    detail: `${formatVolts(log.perCellVolts)} V/cell · ${reason}`,
+    warnings: [
+      isOvercharged(pack, log) && 'Overcharged',
+      isUnbalanced(cellCheck) && 'Unbalanced',
+    ].filter(Boolean),
+  };
+}
+
+export function flagsFor(latest, chargedSince, now) {
+  if (!latest) {
+    return [];
+  }
+  const overdue = chargedSince
+    ? hoursSince(chargedSince, now) >= HOURS.untilAlert && 'Over 48 h'
+    : hoursSince(latest.log.loggedAt, now) >= HOURS.untilRecheck && 'Recheck';
+  return [overdue, isUnbalanced(latest.cellCheck) && 'Unbalanced'].filter(
+    Boolean,
+  );
+}
+
+/** The warning that a mark would take off a pack, if any. */
+export function warningHiddenByMark(pack, log, mode) {
+  if (log.status === STATUS.DEEP_LOW) {
+    return 'Deep low';
+  }
+  if (isOvercharged(pack, log)) {
+    return 'Overcharged';
+  }
+  return log.status === STATUS.CHARGED && mode === ENTRY_MODE.MARKED_STORED
+    ? 'Still full'
+    : null;
+}
