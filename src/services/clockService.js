@@ -1,0 +1,3 @@
+const clockService = { now: () => Date.now() };
+
+export default clockService;
