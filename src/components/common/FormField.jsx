@@ -1,0 +1,20 @@
+import { Controller } from 'react-hook-form';
+import TextField from './TextField';
+
+export default function FormField({ control, name, ...props }) {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value}
+          error={fieldState.error?.message}
+          onChangeText={field.onChange}
+          {...props}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  CHART_RANGES,
+  describeSeries,
+  seriesOf,
+} from '../../utils/chartSeries';
+import MutedText from '../common/MutedText';
+import Segments from '../common/Segments';
+import layout from '../layout/styles';
+import VoltagePlot, { PLOT_HEIGHT } from './VoltagePlot';
+
+const RANGES = Object.entries(CHART_RANGES).map(([value, { label }]) => ({
+  value,
+  label,
+}));
+
+export default memo(function HistoryChart({ logs, chemistry, now }) {
+  const [range, setRange] = useState('month');
+  const [width, setWidth] = useState(0);
+  const series = useMemo(() => seriesOf(logs, range, now), [logs, range, now]);
+  const summary = describeSeries(series.points, range);
+
+  return (
+    <View style={layout.stack}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Chart: ${summary}`}
+        style={styles.plot}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <VoltagePlot
+            series={series}
+            chemistry={chemistry}
+            now={now}
+            width={width}
+          />
+        )}
+        {series.points.length === 0 && (
+          <MutedText style={styles.empty}>{summary}</MutedText>
+        )}
+      </View>
+      <Segments
+        label="Chart range"
+        options={RANGES}
+        value={range}
+        onChange={setRange}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  plot: { height: PLOT_HEIGHT },
+  empty: {
+    position: 'absolute',
+    left: 40,
+    right: 0,
+    top: '58%',
+    textAlign: 'center',
+  },
+});
