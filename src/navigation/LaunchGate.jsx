@@ -1,0 +1,22 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import useAppLifecycle from '../hooks/useAppLifecycle';
+import RenderError from '../screens/Recovery/RenderError';
+import UnreadableData from '../screens/Recovery/UnreadableData';
+import AppNavigation from './AppNavigation';
+
+/** Shows no screen that can write until the stored data has been read. */
+export default function LaunchGate() {
+  const { faults, retry } = useAppLifecycle();
+  if (!faults) {
+    return null;
+  }
+  return (
+    <ErrorBoundary FallbackComponent={RenderError}>
+      {faults.length > 0 ? (
+        <UnreadableData faults={faults} onRetry={retry} />
+      ) : (
+        <AppNavigation />
+      )}
+    </ErrorBoundary>
+  );
+}

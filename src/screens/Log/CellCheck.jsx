@@ -1,0 +1,60 @@
+import { useCallback, useMemo, useState } from 'react';
+import StepStrip from '../../components/entry/StepStrip';
+import TopBar from '../../components/layout/TopBar';
+import usePack from '../../hooks/usePack';
+import useReadingActions from '../../hooks/useReadingActions';
+import {
+  goToCell,
+  judgeCellEntry,
+  pressCellKey,
+  startCellEntry,
+} from '../../utils/cellEntry';
+import { describeKind } from '../../utils/formatters';
+import { formatCentivolts } from '../../utils/volts';
+import SingleEntry from './SingleEntry';
+
+const stepOf = (centivolts, index) => ({
+  key: String(index),
+  label: `Cell ${index + 1}`,
+  result: centivolts === null ? null : formatCentivolts(centivolts),
+});
+
+export default function CellCheck({ navigation, route }) {
+  const { packId, log: logToEdit } = route.params;
+  const { pack } = usePack(packId);
+  const { saveReading } = useReadingActions();
+  const [entry, setEntry] = useState(() => startCellEntry(pack, logToEdit));
+
+  const judged = useMemo(() => judgeCellEntry(pack, entry), [entry, pack]);
+  const type = useCallback(key => setEntry(old => pressCellKey(old, key)), []);
+  const jump = useCallback(index => setEntry(old => goToCell(old, index)), []);
+
+  async function save(input) {
+    await saveReading({ packId, logId: logToEdit?.id, input });
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <TopBar
+        tight
+        title={pack.label}
+        subtitle={`${describeKind(pack)} · cell ${entry.index + 1} of ${pack.cellCount}`}
+        onBack={navigation.goBack}
+      />
+      <SingleEntry
+        packId={packId}
+        judged={judged}
+        strip={
+          <StepStrip
+            steps={judged.cells.map(stepOf)}
+            index={entry.index}
+            onJump={jump}
+          />
+        }
+        onKey={type}
+        onSave={save}
+      />
+    </>
+  );
+}

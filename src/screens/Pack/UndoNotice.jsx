@@ -1,0 +1,16 @@
+import Notice from '../../components/common/Notice';
+import useUndo from '../../hooks/useUndo';
+
+export default function UndoNotice() {
+  const { message, problem, undo } = useUndo();
+  return (
+    message && (
+      <Notice
+        icon={problem ? undefined : 'check'}
+        message={problem ?? message}
+        actionLabel="Undo"
+        onAction={undo}
+      />
+    )
+  );
+}
