@@ -1,5 +1,5 @@
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 export const colors = {
   background: '#000000',
@@ -33,7 +33,7 @@ export const pulse = { cycleMs: 1200, faintest: 0.08, strongest: 0.5 };
 export const fontScaleCaps = { fixed: 1.15, tile: 1.4 };
 
 const font = (fontSize, lineHeight, fontWeight) => ({
-  fontFamily: MD3DarkTheme.fonts.default.fontFamily,
+  fontFamily: DefaultTheme.fonts.default.fontFamily,
   fontVariant: ['tabular-nums'],
   letterSpacing: 0,
   fontSize,
@@ -41,8 +41,11 @@ const font = (fontSize, lineHeight, fontWeight) => ({
   fontWeight,
 });
 
+// Importing MD3DarkTheme would put all of Paper in a release: its Babel plugin
+// does not know that name. Every colour is replaced anyway.
 export const theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: {
     default: font(16, 22, '400'),
     displayLarge: font(88, 96, '700'),

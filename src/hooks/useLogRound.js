@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { pressKey } from '../utils/keypad';
 import { explain } from '../utils/refusal';
@@ -13,33 +13,27 @@ import {
   withEntry,
 } from '../utils/round';
 import { isFinished, judgeEntry } from '../utils/voltageEntry';
+import useLiveState from './useLiveState';
 import useReadingActions from './useReadingActions';
 
 export default function useLogRound(packIds) {
   const store = useStore();
   const { saveReading } = useReadingActions();
-  const [round, setRound] = useState(() =>
+  const [round, update, read] = useLiveState(() =>
     startRound(packIds, store.getState()),
   );
-  // Two keys can arrive before the first is drawn, and each must see the last.
-  const live = useRef(round);
 
   const actions = useMemo(() => {
-    function update(change, ...args) {
-      live.current = change(live.current, ...args);
-      setRound(live.current);
-    }
-
     // The round rests on a pack that is being saved only when no other is left.
     const onOpenStop = act => arg => {
-      const stop = currentStop(live.current);
+      const stop = currentStop(read());
       if (stop.stage !== 'saving') {
         act(stop, arg);
       }
     };
 
     const save = onOpenStop(async ({ pack, entry, log }) => {
-      const { index } = live.current;
+      const { index } = read();
       const { input } = judgeEntry(pack, entry);
       if (entry.prefilled) {
         update(skip);
@@ -75,7 +69,7 @@ export default function useLogRound(packIds) {
       skip: onOpenStop(() => update(skip)),
       jumpTo: index => update(jumpTo, index),
     };
-  }, [saveReading, store]);
+  }, [read, saveReading, store, update]);
 
   return { round, ...actions };
 }

@@ -29,14 +29,12 @@ export function adviceFor(latest) {
     : STATUS_ADVICE[log.status];
 }
 
-function reasonFor(pack, { log, cellCheck }) {
-  const stored = log.status === STATUS.STORAGE;
-  if (hasDeadCell(cellCheck) || (stored && isUnbalanced(cellCheck))) {
-    const { lowestCell, lowestVolts } = cellCheck;
-    return `cell ${lowestCell} read ${formatVolts(lowestVolts)} V`;
-  }
+const describeLowestCell = ({ lowestCell, lowestVolts }) =>
+  `cell ${lowestCell} read ${formatVolts(lowestVolts)} V`;
+
+function describeTarget(pack, log) {
   const target = CHEMISTRIES[pack.chemistry].storageTarget * pack.cellCount;
-  return stored
+  return log.status === STATUS.STORAGE
     ? STATUS_ADVICE.STORAGE.name
     : `target ${formatCentivolts(target)} V`;
 }
@@ -45,7 +43,10 @@ function reasonFor(pack, { log, cellCheck }) {
 export function verdictFor(pack, log, lastCheck) {
   const cellCheck = log.cellVolts ? summariseCells(log.cellVolts) : lastCheck;
   const { tone, icon, action } = adviceFor({ log, cellCheck });
-  const reason = reasonFor(pack, { log, cellCheck });
+  const cellsDecide = action !== STATUS_ADVICE[log.status].action;
+  const reason = cellsDecide
+    ? describeLowestCell(cellCheck)
+    : describeTarget(pack, log);
   return {
     tone,
     icon,
@@ -53,7 +54,7 @@ export function verdictFor(pack, log, lastCheck) {
     detail: `${formatVolts(log.perCellVolts)} V/cell · ${reason}`,
     warnings: [
       isOvercharged(pack, log) && 'Overcharged',
-      isUnbalanced(cellCheck) && 'Unbalanced',
+      !cellsDecide && isUnbalanced(cellCheck) && 'Unbalanced',
     ].filter(Boolean),
   };
 }

@@ -17,6 +17,8 @@ function runsOf(logs, status) {
   return runs;
 }
 
+const lowestCellOf = log => Math.min(...(log.cellVolts ?? [log.perCellVolts]));
+
 export function treatmentOf(logs, now) {
   const charges = runsOf(logs, STATUS.CHARGED);
   const measured = logs.filter(log => !isMarkMode(log.entryMode));
@@ -28,9 +30,7 @@ export function treatmentOf(logs, now) {
       ),
     ),
     lowestVolts:
-      measured.length > 0
-        ? Math.min(...measured.map(log => log.perCellVolts))
-        : null,
+      measured.length > 0 ? Math.min(...measured.map(lowestCellOf)) : null,
     deepLows: runsOf(logs, STATUS.DEEP_LOW).length,
   };
 }

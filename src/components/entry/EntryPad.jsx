@@ -4,10 +4,8 @@ import { colors, sizes } from '../../config/theme';
 import { problemBanner } from '../../utils/voltageEntry';
 import AdviceBanner from '../cards/AdviceBanner';
 import ActionButton from '../common/ActionButton';
-import layout from '../layout/styles';
 import DigitKeys from './DigitKeys';
-import ModeToggle from './ModeToggle';
-import Readout from './Readout';
+import EntryDisplay from './EntryDisplay';
 import shared from './styles';
 import useEntryLayout, { NUMPAD } from './useEntryLayout';
 
@@ -27,7 +25,7 @@ export default function EntryPad({
   onRetire,
   children,
 }) {
-  const { readoutSize, dense, sideBySide } = useEntryLayout({
+  const fit = useEntryLayout({
     hasStrip: Boolean(strip),
     hasToggle: Boolean(mode),
   });
@@ -35,22 +33,17 @@ export default function EntryPad({
 
   return (
     <>
-      <View style={[styles.top, dense && styles.denseTop]}>
+      <View style={[styles.top, fit.dense && styles.denseTop]}>
         {strip}
-        <View style={[layout.fill, sideBySide && styles.sideBySide]}>
-          {mode && (
-            <View style={sideBySide && styles.narrowToggle}>
-              <ModeToggle
-                mode={mode}
-                betterMode={judged.betterMode}
-                onChange={onMode}
-              />
-            </View>
-          )}
-          <Readout text={judged.readout} size={readoutSize} />
-        </View>
+        <EntryDisplay
+          readout={judged.readout}
+          mode={mode}
+          betterMode={judged.betterMode}
+          onMode={onMode}
+          fit={fit}
+        />
         <AdviceBanner
-          dense={dense}
+          dense={fit.dense}
           banner={problem ? problemBanner(problem) : judged.banner}
         >
           {judged.mayBeDead && (
@@ -66,7 +59,10 @@ export default function EntryPad({
           )}
         </AdviceBanner>
       </View>
-      <View testID="numpad" style={styles.numpad}>
+      <View
+        testID="numpad"
+        style={[styles.numpad, !fit.dense && styles.roomyNumpad]}
+      >
         <DigitKeys onKey={onKey} />
         <View style={shared.keyRow}>{children}</View>
       </View>
@@ -82,9 +78,8 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   denseTop: { gap: 2, paddingTop: 0, paddingBottom: 0 },
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  narrowToggle: { width: '55%' },
-  retire: { borderWidth: 0, backgroundColor: colors.divider },
+  retire: { width: 76, borderWidth: 0, backgroundColor: colors.divider },
+  roomyNumpad: { marginBottom: 6 },
   numpad: {
     height: `${NUMPAD.share * 100}%`,
     minHeight: NUMPAD.minHeight,

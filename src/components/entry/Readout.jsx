@@ -1,32 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { colors } from '../../config/theme';
 import MutedText from '../common/MutedText';
+
+const sized = fontSize => ({ fontSize, lineHeight: fontSize * 1.15 });
 
 // Text, not an input, so that the system keyboard has nothing to open for.
 export default function Readout({ text, size }) {
-  const figures = { fontSize: size, lineHeight: size * 1.1 };
-  const unit = { fontSize: Math.max(16, size * 0.4) };
   return (
-    <View style={styles.frame}>
+    <View accessible style={styles.readout}>
       <Text
         testID="readout"
         variant="displayLarge"
         allowFontScaling={false}
-        style={figures}
+        style={[sized(size), !text && styles.blank]}
       >
-        {text || '–.––'}
-        <MutedText
-          variant="labelMedium"
-          allowFontScaling={false}
-          style={[unit, { lineHeight: figures.lineHeight }]}
-        >
-          {' V'}
-        </MutedText>
+        {text || '-.--'}
       </Text>
+      <MutedText
+        variant="displayLarge"
+        allowFontScaling={false}
+        style={sized(Math.max(16, size * 0.4))}
+      >
+        V
+      </MutedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  readout: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  blank: { color: colors.grey },
 });

@@ -22,6 +22,6 @@ export default function useEntryLayout({ hasStrip, hasToggle }) {
     return { readoutSize: 64 };
   }
   return room >= 90 || !hasToggle
-    ? { readoutSize: 48, dense: true }
+    ? { readoutSize: 46, dense: true }
     : { readoutSize: 38, dense: true, sideBySide: true };
 }

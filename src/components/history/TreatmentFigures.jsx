@@ -9,20 +9,22 @@ import layout from '../layout/styles';
 
 export default memo(function TreatmentFigures({ logs, now }) {
   const { charges, msFull, lowestVolts, deepLows } = treatmentOf(logs, now);
+  const figures = [
+    ['Charges', formatNumber(charges)],
+    ['Spent full', `${formatNumber(Math.floor(msFull / HOUR_MS))} h`],
+    ['Lowest V/cell', lowestVolts === null ? '–' : formatVolts(lowestVolts)],
+    deepLows > 0 && ['Went deep low', `${formatNumber(deepLows)}×`],
+  ].filter(Boolean);
   return (
     <View style={[layout.row, styles.figures]}>
-      <FigureCard figure={formatNumber(charges)} name="Charges" />
-      <FigureCard
-        figure={`${formatNumber(Math.floor(msFull / HOUR_MS))} h`}
-        name="Spent full"
-      />
-      <FigureCard
-        figure={lowestVolts ? formatVolts(lowestVolts) : '–'}
-        name="Lowest V/cell"
-      />
-      {deepLows > 0 && (
-        <FigureCard figure={`${formatNumber(deepLows)}×`} name="Deep low" />
-      )}
+      {figures.map(([name, figure]) => (
+        <FigureCard
+          key={name}
+          name={name}
+          figure={figure}
+          half={figures.length === 4}
+        />
+      ))}
     </View>
   );
 });

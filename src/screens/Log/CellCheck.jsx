@@ -1,6 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import StepStrip from '../../components/entry/StepStrip';
 import TopBar from '../../components/layout/TopBar';
+import useLiveState from '../../hooks/useLiveState';
 import usePack from '../../hooks/usePack';
 import useReadingActions from '../../hooks/useReadingActions';
 import {
@@ -23,11 +24,13 @@ export default function CellCheck({ navigation, route }) {
   const { packId, log: logToEdit } = route.params;
   const { pack } = usePack(packId);
   const { saveReading } = useReadingActions();
-  const [entry, setEntry] = useState(() => startCellEntry(pack, logToEdit));
+  const [entry, update, read] = useLiveState(() =>
+    startCellEntry(pack, logToEdit),
+  );
 
   const judged = useMemo(() => judgeCellEntry(pack, entry), [entry, pack]);
-  const type = useCallback(key => setEntry(old => pressCellKey(old, key)), []);
-  const jump = useCallback(index => setEntry(old => goToCell(old, index)), []);
+  const type = useCallback(key => update(pressCellKey, key), [update]);
+  const jump = useCallback(index => update(goToCell, index), [update]);
 
   async function save(input) {
     await saveReading({ packId, logId: logToEdit?.id, input });
@@ -45,6 +48,7 @@ export default function CellCheck({ navigation, route }) {
       <SingleEntry
         packId={packId}
         judged={judged}
+        readInput={() => judgeCellEntry(pack, read()).input}
         strip={
           <StepStrip
             steps={judged.cells.map(stepOf)}

@@ -1,7 +1,8 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import IconAction from '../../components/common/IconAction';
 import TopBar from '../../components/layout/TopBar';
 import { ROUTES } from '../../config/routes';
+import useLiveState from '../../hooks/useLiveState';
 import usePack from '../../hooks/usePack';
 import useReadingActions from '../../hooks/useReadingActions';
 import { describeKind } from '../../utils/formatters';
@@ -13,19 +14,22 @@ export default function QuickLog({ navigation, route }) {
   const { packId, log: logToEdit } = route.params;
   const { pack, latest } = usePack(packId);
   const { saveReading } = useReadingActions();
-  const [entry, setEntry] = useState(() => startEntry(pack, logToEdit));
+  const [entry, update, read] = useLiveState(() => startEntry(pack, logToEdit));
 
   const lastCheck = latest?.cellCheck;
   const judged = useMemo(
     () => judgeEntry(pack, entry, lastCheck),
     [entry, lastCheck, pack],
   );
-  const type = useCallback(key => setEntry(old => pressKey(old, key)), []);
-  const setMode = useCallback(mode => setEntry(old => ({ ...old, mode })), []);
+  const type = useCallback(key => update(pressKey, key), [update]);
+  const setMode = useCallback(
+    mode => update(old => ({ ...old, mode })),
+    [update],
+  );
 
   async function save(input) {
     // Saving an old value untouched must not turn a mark into a measurement.
-    if (!entry.prefilled) {
+    if (!read().prefilled) {
       await saveReading({ packId, logId: logToEdit?.id, input });
     }
     return logToEdit ? navigation.goBack() : navigation.popToTop();
@@ -50,6 +54,7 @@ export default function QuickLog({ navigation, route }) {
       <SingleEntry
         packId={packId}
         judged={judged}
+        readInput={() => judgeEntry(pack, read()).input}
         mode={entry.mode}
         onMode={setMode}
         onKey={type}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import EntryPad from '../../components/entry/EntryPad';
 import NumpadKey from '../../components/entry/NumpadKey';
 import useKeyTick from '../../hooks/useKeyTick';
@@ -10,18 +10,23 @@ import RetireDialog from '../Pack/RetireDialog';
 export default function SingleEntry({
   packId,
   judged,
+  readInput,
   onKey,
   onSave,
   ...padProps
 }) {
   const navigation = useNavigation();
-  const { problem, run } = useTask({ once: true });
-  const [tried, setTried] = useState(null);
+  const { problem, run, clearProblem } = useTask({ once: true });
+
   const [isRetiring, setRetiring] = useState(false);
 
+  useEffect(clearProblem, [clearProblem, judged]);
+
   const save = useKeyTick(() => {
-    setTried(judged);
-    run(() => onSave(judged.input));
+    const input = readInput();
+    if (input) {
+      run(() => onSave(input));
+    }
   });
 
   return (
@@ -29,7 +34,7 @@ export default function SingleEntry({
       <EntryPad
         {...padProps}
         judged={judged}
-        problem={judged === tried && problem}
+        problem={problem}
         onKey={useKeyTick(onKey)}
         onRetire={() => setRetiring(true)}
       >
