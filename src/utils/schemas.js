@@ -60,5 +60,5 @@ export const packSchema = object({
 export const readingNoteSchema = object({ note });
 
 export const eraseSchema = object({
-  word: string().trim().oneOf(['ERASE']).required(),
+  word: string().matches(/^\s*ERASE\s*$/, 'Type ERASE in capitals'),
 });

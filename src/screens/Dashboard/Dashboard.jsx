@@ -61,8 +61,7 @@ export default function Dashboard({ navigation }) {
         />
       )}
       {filter.shownRed > 0 && <AlertWarning />}
-      <MarkFeedback marking={marking} />
-      {!selectedIds && <UndoNotice />}
+      {selectedIds ? <MarkFeedback marking={marking} /> : <UndoNotice />}
     </>
   );
 
