@@ -58,13 +58,11 @@ const ACTIONS = {
     const mode = flag ? 'MARKED_FULL' : 'MARKED_STORED';
     const packIds = model.packs.slice(n % 2).map(pack => pack.id);
     const markOne = packId =>
-      model
-        .pack(packId)
-        .readings.push({
-          id: phone.state.latestLogs[packId].log.id,
-          input: { mode },
-          at,
-        });
+      model.pack(packId).readings.push({
+        id: phone.state.latestLogs[packId].log.id,
+        input: { mode },
+        at,
+      });
     return (
       packIds.length > 0 && [
         markPacks({ packIds, mode }),

@@ -54,7 +54,10 @@ export default function Records({ navigation }) {
   return (
     <>
       <TopBar title="Back up, export, import" onBack={navigation.goBack} />
-      <ScrollView contentContainerStyle={[layout.content, layout.stack]}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[layout.content, layout.stack]}
+      >
         <BackupStatus totals={totals} />
         <RestoreButton
           replaces={

@@ -33,7 +33,7 @@ export default function Paywall({ navigation }) {
   return (
     <>
       <TopBar onClose={navigation.goBack} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Text
           variant="displaySmall"
           role="heading"
