@@ -95,5 +95,6 @@ module.exports = {
       files: ['dev/**', 'test/**', 'bench/**', 'scripts/**', '*.config.*'],
       env: { browser: true, node: true },
     },
+    { files: ['test/**/*.{js,jsx}'], env: { jest: true } },
   ],
 };

@@ -1,7 +1,7 @@
 import { VALID_CELL } from '../config/chemistries';
 import { ENTRY_MODE } from '../config/statuses';
 import { verdictFor } from './advice';
-import { isWithin, nextIndexWhere } from './collections';
+import { isWithin, nextIndexWhere, replaceAt } from './collections';
 import {
   centivoltsOf,
   draftOf,
@@ -45,7 +45,7 @@ export function pressCellKey(entry, key) {
     return pressCellKey(goToCell(entry, index - 1), key);
   }
   const draft = pressKey(entry.drafts[index], key);
-  const drafts = entry.drafts.map((old, at) => (at === index ? draft : old));
+  const drafts = replaceAt(entry.drafts, index, draft);
   const next = nextIndexWhere(drafts, index, other => cellOf(other) === null);
   return hasBothDecimals(draft.text) && cellOf(draft) !== null && next !== -1
     ? goToCell({ drafts }, next)

@@ -2,6 +2,9 @@ export const sum = numbers => numbers.reduce((total, n) => total + n, 0);
 
 export const isWithin = (value, { min, max }) => value >= min && value <= max;
 
+export const replaceAt = (items, index, item) =>
+  items.map((old, at) => (at === index ? item : old));
+
 export const keyById = records =>
   Object.fromEntries(records.map(record => [record.id, record]));
 

@@ -1,66 +1,71 @@
-import { nextIndexWhere } from './collections';
+import { nextIndexWhere, replaceAt } from './collections';
 import { byLabel } from './labels';
 import { startEntry } from './voltageEntry';
 
 /**
  * A log round has one stop for each pack. It moves on as soon as a save starts,
  * so that keys typed during the write go to the pack that they are meant for,
- * and comes back if the write fails.
+ * and comes back if the write fails. What is typed for each stop is kept apart,
+ * in `entries`, so that a key does not redraw the strip of stops.
  *
  * @typedef {object} Stop
  * @property {'open' | 'skipped' | 'saving' | 'saved'} stage
- * @property {object} entry what is typed for this pack
  * @property {object} [log] the reading that this round saved for it
  * @property {string} [problem] why its last save failed
  */
 
-export const startRound = (packIds, { packs, latestLogs }) => ({
-  index: 0,
-  stops: packIds
-    .map(id => packs[id])
-    .sort(byLabel)
-    .map(pack => ({
+export function startRound(packIds, { packs, latestLogs }) {
+  const inOrder = packIds.map(id => packs[id]).sort(byLabel);
+  return {
+    index: 0,
+    entries: inOrder.map(pack => startEntry(pack)),
+    stops: inOrder.map(pack => ({
       pack,
       cellCheck: latestLogs[pack.id]?.cellCheck,
       stage: 'open',
-      entry: startEntry(pack),
     })),
-});
+  };
+}
 
-export const currentStop = round => round.stops[round.index];
+export const currentStop = ({ index, stops, entries }) => ({
+  ...stops[index],
+  entry: entries[index],
+});
 
 export const isOver = round =>
   round.stops.every(({ stage }) => stage === 'saved' || stage === 'skipped');
 
-const updateStop = (round, index, fields) => ({
+export const jumpTo = (round, index) => ({ ...round, index });
+
+export const withEntry = (round, entry, index = round.index) => ({
   ...round,
-  stops: round.stops.map((stop, at) =>
-    at === index ? { ...stop, ...fields } : stop,
-  ),
+  entries: replaceAt(round.entries, index, entry),
 });
 
-function leaveStop(round, fields) {
-  const left = updateStop(round, round.index, { ...fields, problem: null });
+const updateStop = (round, index, fields) => ({
+  ...round,
+  stops: replaceAt(round.stops, index, { ...round.stops[index], ...fields }),
+});
+
+function leaveStop(round, stage) {
+  const left = updateStop(round, round.index, { stage, problem: null });
   const next = nextIndexWhere(left.stops, left.index, s => s.stage === 'open');
-  return next === -1 ? left : { ...left, index: next };
+  return next === -1 ? left : jumpTo(left, next);
 }
-
-export const withEntry = (round, entry) =>
-  updateStop(round, round.index, { entry });
-
-export const jumpTo = (round, index) => ({ ...round, index });
 
 export function skip(round) {
   const { pack, log } = currentStop(round);
-  const stage = log ? 'saved' : 'skipped';
-  return leaveStop(round, { stage, entry: startEntry(pack, log) });
+  return leaveStop(
+    withEntry(round, startEntry(pack, log)),
+    log ? 'saved' : 'skipped',
+  );
 }
 
-export const saveStarted = round => leaveStop(round, { stage: 'saving' });
+export const saveStarted = round => leaveStop(round, 'saving');
 
 export function saveSucceeded(round, index, log) {
-  const entry = startEntry(round.stops[index].pack, log);
-  return updateStop(round, index, { stage: 'saved', log, entry });
+  const saved = updateStop(round, index, { stage: 'saved', log });
+  return withEntry(saved, startEntry(round.stops[index].pack, log), index);
 }
 
 export function saveFailed(round, index, problem) {

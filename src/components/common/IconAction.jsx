@@ -1,16 +1,19 @@
-import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Pressable, StyleSheet } from 'react-native';
 import { colors, sizes } from '../../config/theme';
 import Glyph from './Glyph';
 
+// Not Paper's IconButton: this is in every row of a history, and that one mixes
+// its colours anew on each render.
 export default function IconAction({ icon, label, primary, color, onPress }) {
   return (
-    <TouchableRipple
-      borderless
+    <Pressable
       role="button"
       aria-label={label}
-      rippleColor={primary ? colors.grey : undefined}
-      style={[styles.button, primary && styles.primary]}
+      style={({ pressed }) => [
+        styles.button,
+        primary && styles.primary,
+        pressed && styles.pressed,
+      ]}
       onPress={onPress}
     >
       <Glyph
@@ -18,7 +21,7 @@ export default function IconAction({ icon, label, primary, color, onPress }) {
         size={primary ? 32 : 26}
         color={primary ? colors.textOnFill : color}
       />
-    </TouchableRipple>
+    </Pressable>
   );
 }
 
@@ -35,4 +38,5 @@ const styles = StyleSheet.create({
     height: sizes.button + 2 * sizes.border,
     backgroundColor: colors.text,
   },
+  pressed: { backgroundColor: colors.outline },
 });

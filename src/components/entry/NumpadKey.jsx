@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { BaseButton } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
@@ -6,7 +6,7 @@ import { colors, fontScaleCaps, sizes } from '../../config/theme';
 import Glyph from '../common/Glyph';
 
 /** @param {'digit' | 'plain' | 'primary'} [props.look] */
-export default function NumpadKey({
+export default memo(function NumpadKey({
   text,
   icon,
   label = text,
@@ -52,7 +52,7 @@ export default function NumpadKey({
       </View>
     </BaseButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: {

@@ -4,6 +4,7 @@ import { RectButton, Swipeable } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
 import { MARK_NAMES, STATUS_ADVICE } from '../../config/statuses';
 import { colors, sizes } from '../../config/theme';
+import { formatMoment } from '../../utils/time';
 import { formatVolts } from '../../utils/volts';
 import Glyph from '../common/Glyph';
 import IconAction from '../common/IconAction';
@@ -20,7 +21,7 @@ const renderDeleteHint = () => (
 /** @param {(log) => Promise<unknown>} props.onDelete */
 export default memo(function ReadingRow({
   log,
-  when,
+  now,
   onEdit,
   onNote,
   onDelete,
@@ -30,6 +31,7 @@ export default memo(function ReadingRow({
   const title = mark ? `Marked ${mark}` : name;
   const perCell = formatVolts(log.perCellVolts);
   const total = formatVolts(log.totalVolts);
+  const when = formatMoment(log.loggedAt, now);
   const details = [
     log.editedAt ? `${when} · edited` : when,
     log.cellVolts && `Cells ${log.cellVolts.map(formatVolts).join(' ')}`,

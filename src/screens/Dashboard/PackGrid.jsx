@@ -8,6 +8,10 @@ import RetiredLink from '../Pack/RetiredLink';
 
 const CELL_PADDING = 5;
 
+// A row's key is made of its tiles' keys. Keyed by pack, every row after a tile
+// that a save has moved would be mounted anew.
+const keyByPlace = (_, index) => String(index);
+
 const GridCell = memo(function GridCell({
   packId,
   onPress,
@@ -38,11 +42,11 @@ export default memo(function PackGrid({
     <FlatList
       testID="grid"
       data={packIds}
-      keyExtractor={packId => packId}
+      keyExtractor={keyByPlace}
       numColumns={2}
       initialNumToRender={5}
       maxToRenderPerBatch={1}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

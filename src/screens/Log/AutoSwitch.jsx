@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import SwitchTrack from '../../components/common/SwitchTrack';
 import { sizes } from '../../config/theme';
 import useSettings from '../../hooks/useSettings';
 
-export default memo(function AutoSwitch({ run }) {
+export default function AutoSwitch({ run }) {
   const { autoAdvance, changeSettings } = useSettings();
   return (
     <TouchableRipple
@@ -25,7 +24,7 @@ export default memo(function AutoSwitch({ run }) {
       </View>
     </TouchableRipple>
   );
-});
+}
 
 const styles = StyleSheet.create({
   control: { borderRadius: sizes.radius },

@@ -1,41 +1,20 @@
 import { useEffect, useState } from 'react';
 import EntryPad from '../../components/entry/EntryPad';
 import NumpadKey from '../../components/entry/NumpadKey';
-import StepStrip from '../../components/entry/StepStrip';
-import TopBar from '../../components/layout/TopBar';
 import useKeyTick from '../../hooks/useKeyTick';
 import useLogRound from '../../hooks/useLogRound';
 import useTask from '../../hooks/useTask';
-import { adviceFor } from '../../utils/advice';
-import { describeKind } from '../../utils/formatters';
 import { currentStop, isOver } from '../../utils/round';
 import { judgeEntry } from '../../utils/voltageEntry';
-import { formatVolts } from '../../utils/volts';
 import RetireDialog from '../Pack/RetireDialog';
-import AutoSwitch from './AutoSwitch';
-
-function stepOf({ pack, cellCheck, stage, log, problem }) {
-  const step = { key: pack.id, label: pack.label };
-  if (problem) {
-    return { ...step, result: 'Not saved' };
-  }
-  if (!log) {
-    return stage === 'skipped' ? { ...step, result: 'Skipped' } : step;
-  }
-  const { tone, icon, action } = adviceFor({ log, cellCheck });
-  return {
-    ...step,
-    tone,
-    icon,
-    result: formatVolts(log.perCellVolts),
-    spoken: action,
-  };
-}
+import RoundHeader from './RoundHeader';
+import RoundStrip from './RoundStrip';
 
 export default function LogRound({ navigation, route }) {
   const { round, press, setMode, save, skip, jumpTo } = useLogRound(
     route.params.packIds,
   );
+  const { stops, index } = round;
   const { pack, cellCheck, entry, problem } = currentStop(round);
   const judged = judgeEntry(pack, entry, cellCheck);
   const { problem: switchProblem, run, clearProblem } = useTask();
@@ -52,24 +31,16 @@ export default function LogRound({ navigation, route }) {
 
   return (
     <>
-      <TopBar
-        tight
-        title={pack.label}
-        subtitle={`${describeKind(pack)} · ${round.index + 1} of ${round.stops.length}`}
+      <RoundHeader
+        stops={stops}
+        index={index}
+        run={run}
         onClose={navigation.goBack}
-      >
-        <AutoSwitch run={run} />
-      </TopBar>
+      />
       <EntryPad
         judged={judged}
         problem={problem ?? switchProblem}
-        strip={
-          <StepStrip
-            steps={round.stops.map(stepOf)}
-            index={round.index}
-            onJump={jumpTo}
-          />
-        }
+        strip={<RoundStrip stops={stops} index={index} onJump={jumpTo} />}
         mode={entry.mode}
         onMode={setMode}
         onKey={useKeyTick(press)}

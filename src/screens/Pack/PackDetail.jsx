@@ -15,7 +15,6 @@ import usePackActions from '../../hooks/usePackActions';
 import useReadingActions from '../../hooks/useReadingActions';
 import useTask from '../../hooks/useTask';
 import { describeKind } from '../../utils/formatters';
-import { formatMoment } from '../../utils/time';
 import NoteDialog from './NoteDialog';
 import PackOverview from './PackOverview';
 import RetireDialog from './RetireDialog';
@@ -65,6 +64,7 @@ export default function PackDetail({ navigation, route }) {
         data={history.newestFirst}
         initialNumToRender={4}
         maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         windowSize={3}
         contentContainerStyle={layout.content}
         ListHeaderComponent={
@@ -78,7 +78,7 @@ export default function PackDetail({ navigation, route }) {
         renderItem={({ item: log }) => (
           <ReadingRow
             log={log}
-            when={formatMoment(log.loggedAt, now)}
+            now={now}
             onEdit={edit}
             onNote={setLogToNote}
             onDelete={remove}
