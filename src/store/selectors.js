@@ -7,7 +7,7 @@ import { totalsOf } from '../utils/limitChecks';
 import { planParallel } from '../utils/parallelGroups';
 
 export const selectPacks = state => state.packs;
-export const selectLatestLogs = state => state.latestLogs;
+const selectLatestLogs = state => state.latestLogs;
 export const selectNow = state => state.runtime.now;
 
 export const selectIsReady = state => state.runtime.faults?.length === 0;
@@ -20,7 +20,7 @@ const selectPacksByLabel = createSelector(selectPacks, packs =>
   Object.values(packs).sort(byLabel),
 );
 
-export const selectActivePacks = createSelector(selectPacksByLabel, packs =>
+const selectActivePacks = createSelector(selectPacksByLabel, packs =>
   packs.filter(pack => !pack.archived),
 );
 

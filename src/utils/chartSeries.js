@@ -30,7 +30,7 @@ export function seriesOf(logs, range, now) {
   };
 }
 
-export const extremesOf = points => ({
+const extremesOf = points => ({
   lowest: points.reduce((a, b) => (b.volts < a.volts ? b : a)),
   highest: points.reduce((a, b) => (b.volts > a.volts ? b : a)),
 });

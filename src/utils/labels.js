@@ -7,7 +7,7 @@ const LAST_NUMBER = /^(.*?)(\d+)(\D*)$/s;
 
 export const byLabel = (a, b) => collator.compare(a.label, b.label);
 
-export const labelKey = label => label.trim().normalize().toLowerCase();
+export const labelKey = label => label.trim().normalize('NFKC').toLowerCase();
 
 /**
  * Counts on from the label's last number, keeping its padding.

@@ -146,6 +146,15 @@ describe('rows', () => {
     ]);
   });
 
+  test('read alike with mixed line ends, no-break spaces and full-width digits', async () => {
+    await phone.addPack({ label: 'Five A' });
+    await run(
+      importCsv,
+      `${HEADER}\r\nFive A,LiPo,6,2026-01-01,"25.2"\r\nFive\u00A0A,LiPo,6,2026-01-02,21.6\nFive A,LiPo,6,2026-01-03,２２．８\n`,
+    );
+    expect(await voltsByPack()).toEqual([[4.2, 3.6, 3.8]]);
+  });
+
   test('that fit two packs of one label are refused', async () => {
     await phone.addPack();
     await phone.addPack();

@@ -60,24 +60,7 @@ export default class Phone {
   }
 
   createStore() {
-    const {
-      storage,
-      scheduler,
-      billing,
-      clock,
-      files,
-      writeQueue,
-      alertQueue,
-    } = this;
-    this.store = createStore({
-      storage,
-      scheduler,
-      billing,
-      clock,
-      files,
-      writeQueue,
-      alertQueue,
-    });
+    this.store = createStore(this);
     return this.store;
   }
 

@@ -9,7 +9,7 @@ import {
   readChemistry,
 } from './values';
 
-export const VOLTAGE_FIELDS = ['cellVolts', 'total', 'perCell', 'volts'];
+const VOLTAGE_FIELDS = ['cellVolts', 'total', 'perCell', 'volts'];
 
 const readAnyDate = text =>
   readDate(text, DATE_ORDER.dayFirst) ?? readDate(text, DATE_ORDER.monthFirst);
@@ -73,7 +73,8 @@ export function settleColumns({ header, rows }, ask) {
   }
 
   const valueAt = (row, index) => {
-    const text = row.cells[index] ?? '';
+    // Japanese and Chinese keyboards type full-width digits.
+    const text = row.cells[index]?.normalize('NFKC') ?? '';
     return NO_VALUE.test(text) ? '' : text;
   };
   return {

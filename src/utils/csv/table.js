@@ -86,6 +86,10 @@ function readRows(text, header, onProgress) {
   return new Promise((resolve, reject) => {
     Papa.parse(text, {
       delimiter: header.delimiter,
+      // Splitting CRLF at its LF also reads rows that another program appended.
+      newline: Papa.parse(text.slice(0, CHUNK_CHARACTERS), {
+        preview: 1,
+      }).meta.linebreak.at(-1),
       chunkSize: CHUNK_CHARACTERS,
       chunk(results, parser) {
         take(results);
