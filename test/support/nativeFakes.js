@@ -104,6 +104,7 @@ export const nativeModules = {
     ),
     getConstants: () => ({ CacheDir: '/app cache' }),
   },
+  DevSettings: mocks('addMenuItem', 'addListener', 'removeListeners'),
   RNGestureHandlerModule: mocks(
     'install',
     'createGestureHandler',
