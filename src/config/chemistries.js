@@ -5,6 +5,7 @@ export const VALID_CELL = { min: 250, max: 440 };
 export const CHEMISTRIES = {
   LIPO: {
     name: 'LiPo',
+    nominals: [370],
     deepLowBelow: 330,
     storageMin: 375,
     storageTarget: 380,
@@ -15,6 +16,7 @@ export const CHEMISTRIES = {
   },
   LIHV: {
     name: 'LiHV',
+    nominals: [380],
     deepLowBelow: 330,
     storageMin: 380,
     storageTarget: 385,
@@ -25,6 +27,7 @@ export const CHEMISTRIES = {
   },
   LIION: {
     name: 'Li-ion',
+    nominals: [360, 370],
     deepLowBelow: 300,
     storageMin: 355,
     storageTarget: 365,

@@ -97,12 +97,43 @@ describe('rows', () => {
     expect(await voltsByPack()).toEqual(Array(2).fill([3.5, 4.2, 4.2, 3.8]));
   });
 
+  test('added under known ones of the same day come after them', async () => {
+    const rows = [
+      'A,LiPo,1,2026-01-02,3.8',
+      'A,LiPo,1,2026-01-02,4.2',
+      'B,LiPo,1,2026-01-01,3.5',
+    ];
+    await run(importCsv, lines(HEADER, rows[0]));
+    await run(importCsv, lines(HEADER, ...rows));
+    expect(await voltsByPack()).toEqual([[3.8, 4.2], [3.5]]);
+  });
+
+  test('copied within an export and changed are new readings', async () => {
+    await phone.addPack({ cellCount: 1 }, perCell(380));
+    await phone.do(exportCsv({ step }));
+    phone.wait(24);
+    const [header, row] = phone.file.text.split('\r\n');
+    const copy = row.replaceAll('3.80', '4.20').replace('01-08', '01-09');
+    await run(importCsv, lines(header, copy, row));
+    expect(await voltsByPack()).toEqual([[3.8, 4.2]]);
+  });
+
+  test('that list one label twice say so', async () => {
+    const { refused } = await run(
+      previewCsv,
+      lines('Name,Type', 'CNHL,6S LiPo', 'CNHL,LiPo 6S'),
+    );
+    expect(refused).toEqual([
+      { line: 3, cause: expect.stringContaining('CNHL is already on line 2') },
+    ]);
+  });
+
   test('can give the time and each cell in columns of their own', async () => {
     await run(
       importCsv,
       lines(
         'Pack,Type,S,Date,Time,Cell 2,Cell 1 (V)',
-        'A,LiPo,2,2026-01-02,14:30,3.70,3.85',
+        'A,LiPo,2,2026-01-02 00:00:00,14:30,3.70,3.85',
       ),
     );
     expect(Object.values(await phone.records())[0].logs).toMatchObject([
@@ -136,7 +167,7 @@ describe('rows', () => {
     expect(refused.map(({ line, cause }) => `${line}: ${cause}`)).toEqual([
       '5: The row has no label',
       '6: 20 is not a cell count from 1 to 14',
-      '7: 2026-02-30 is not a date',
+      '7: 2026-02-30 is not a date with a day, month and year',
       '8: 2062-01-01 is in the future',
       '9: full is not a voltage',
       "10: The row's voltages disagree with each other",
@@ -194,6 +225,21 @@ describe('what cannot be known is asked', () => {
       [HEADER, 'A,LiPo,6,13/04/2026,22.8', 'A,LiPo,6,04/13/2026,22.8'],
       ['dateOrder'],
     ],
+    [
+      'the order, whatever one mistyped date suggests',
+      [HEADER, 'A,LiPo,6,91/07/2026,22.8', 'A,LiPo,6,01/07/2026,22.8'],
+      ['dateOrder'],
+    ],
+    [
+      'whether nominal voltages were measured',
+      [HEADER, 'A,LiPo,6,2026-01-01,22.2', 'B,LiHV,6,2026-01-01,22.8'],
+      ['measured'],
+    ],
+    [
+      'a header whose bracket is no unit',
+      [`${HEADER} (before flight)`, 'A,LiPo,6,2026-01-01,25.2'],
+      ['column:volts'],
+    ],
     ['total or per cell', [HEADER, 'A,LiPo,6,2026-01-01,3.8'], ['voltsMode']],
     [
       'nothing when the header says',
@@ -243,11 +289,24 @@ describe('what cannot be known is asked', () => {
     expect(
       await questionsOf(lines('Label,Date,Volts', 'R6-01,2026-01-01,22.8')),
     ).toEqual([]);
+    expect(await questionsOf(lines('Label,Cells', 'R6-01,4'))).toEqual([
+      'chemistry',
+    ]);
   });
 });
 
 test.each([
   ['empty', ' \n', 'The file is empty'],
+  [
+    'a column for each date',
+    lines('Pack,2026-11-01,2026-11-08', 'A,22.8,22.7'),
+    'one row for each',
+  ],
+  [
+    'a column for each pack',
+    lines('Date,A,B', '2026-11-01,22.8,22.7'),
+    'one row for each',
+  ],
   ['only a header', lines(HEADER), 'no rows'],
   ['without a header', lines('A,LiPo,6', 'B,LiPo,6'), 'no header row'],
   [

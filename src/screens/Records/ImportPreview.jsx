@@ -14,6 +14,14 @@ import { countOf, describeKind } from '../../utils/formatters';
 import ImportQuestion from './ImportQuestion';
 import ImportSummary from './ImportSummary';
 
+function describeAddition({ pack, isNew, added, keepsLatest }) {
+  if (isNew) {
+    return `New ${describeKind(pack)} · ${countOf(added, 'reading')}`;
+  }
+  const readings = countOf(added, keepsLatest ? 'earlier reading' : 'reading');
+  return `Your ${pack.archived ? 'retired pack' : 'pack'} · ${readings}`;
+}
+
 const sectionsOf = ({ refused = [], additions = [] }) =>
   [
     {
@@ -26,10 +34,10 @@ const sectionsOf = ({ refused = [], additions = [] }) =>
     },
     {
       title: 'Will be added',
-      data: additions.map(({ pack, isNew, added }) => ({
-        key: pack.id,
-        name: pack.label,
-        fact: `${isNew ? `New ${describeKind(pack)}` : 'Your pack'} · ${countOf(added, 'reading')}`,
+      data: additions.map(addition => ({
+        key: addition.pack.id,
+        name: addition.pack.label,
+        fact: describeAddition(addition),
       })),
     },
   ].filter(section => section.data.length > 0);

@@ -14,19 +14,37 @@ const VOLTAGE_FIELDS = ['cellVolts', 'total', 'perCell', 'volts'];
 const readAnyDate = text =>
   readDate(text, DATE_ORDER.dayFirst) ?? readDate(text, DATE_ORDER.monthFirst);
 
+// A bare whole number is a count of something; a decimal is not a name.
+const readMeterValue = text =>
+  /^\d+$/.test(text) ? null : readCentivolts(text);
+const readLabel = text => (readMeterValue(text) === null ? text : null);
+
 // Asked for when no header names them and an unnamed column could hold them.
 const SOUGHT = [
-  { field: 'label', name: "pack's label", read: text => text, required: true },
+  { field: 'label', name: "pack's label", read: readLabel, required: true },
   { field: 'chemistry', name: 'chemistry', read: readChemistry },
   { field: 'cellCount', name: 'cell count', read: readCellCount },
   { field: 'capacityMah', name: 'capacity', read: readCapacity },
-  { field: 'volts', name: 'voltage', read: readCentivolts },
+  { field: 'volts', name: 'voltage', read: readMeterValue },
   { field: 'date', name: 'date of the reading', read: readAnyDate },
 ];
 
 // What people type in a cell that they have no value for.
 const NO_VALUE = /^([-–—?]+|#?n\/?a|null|none|nan)$/i;
 const FREE_TEXT = ['label', 'note', 'packNote'];
+
+const EXAMPLES = 20;
+
+function examplesIn(rows, index) {
+  const first = rows.findIndex(row => row.cells[index]);
+  return rows
+    .slice(first, first + EXAMPLES)
+    .map(row => row.cells[index])
+    .filter(Boolean);
+}
+
+const LAYOUT =
+  'Stowvolt needs one row for each pack or reading, with its label.';
 
 function isMissing(field, { fields, cells }) {
   const hasVolts = cells.length > 0 || VOLTAGE_FIELDS.some(f => f in fields);
@@ -42,11 +60,14 @@ function isMissing(field, { fields, cells }) {
  *   while a question is open
  */
 export function settleColumns({ header, rows }, ask) {
+  if (header.filter(readAnyDate).length > 1) {
+    throw new Refusal(`The file has a column for each date. ${LAYOUT}`);
+  }
   const { fields, cells } = nameColumns(header);
   const all = header.map((title, index) => ({
     index,
     title: title || `Column ${index + 1}`,
-    example: rows.find(row => row.cells[index])?.cells[index],
+    examples: examplesIn(rows, index),
   }));
   const unnamed = () =>
     all.filter(
@@ -57,9 +78,12 @@ export function settleColumns({ header, rows }, ask) {
     if (!isMissing(sought.field, { fields, cells })) {
       continue;
     }
-    const candidates = unnamed().filter(
-      ({ example }) => example && sought.read(example) !== null,
-    );
+    const candidates = unnamed()
+      .map(column => ({
+        ...column,
+        example: column.examples.find(text => sought.read(text) !== null),
+      }))
+      .filter(({ example }) => example);
     const answer =
       candidates.length > 0 ? ask(columnQuestion(sought, candidates)) : NONE;
     if (answer === undefined) {
@@ -68,7 +92,9 @@ export function settleColumns({ header, rows }, ask) {
     if (answer !== NONE) {
       fields[sought.field] = answer;
     } else if (sought.required) {
-      throw new Refusal(`The file has no column for the ${sought.name}.`);
+      throw new Refusal(
+        `The file has no column for the ${sought.name}. ${LAYOUT}`,
+      );
     }
   }
 
@@ -93,7 +119,7 @@ export function settleColumns({ header, rows }, ask) {
     },
     titleOf: field => all[fields[field]].title,
     unused: unnamed()
-      .filter(({ index, example }) => header[index] || example)
+      .filter(({ index, examples }) => header[index] || examples.length > 0)
       .map(({ title }) => title),
   };
 }

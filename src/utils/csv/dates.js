@@ -91,16 +91,24 @@ export function readDate(text, order) {
  * both give a date and they differ, or null when the order does not matter.
  */
 export function orderShownBy(text) {
-  const [, first, second] = (
-    text.replace(WEEKDAY, '').match(YEAR_LAST) ?? []
-  ).map(Number);
-  if (first === second || (first > 12 && second > 12)) {
+  if (!YEAR_LAST.test(text.replace(WEEKDAY, ''))) {
     return null;
   }
-  if (first > 12) {
+  const dayFirst = readDate(text, DATE_ORDER.dayFirst);
+  const monthFirst = readDate(text, DATE_ORDER.monthFirst);
+  if (dayFirst === monthFirst) {
+    return null;
+  }
+  if (monthFirst === null) {
     return DATE_ORDER.dayFirst;
   }
-  return second > 12 ? DATE_ORDER.monthFirst : 'either';
+  return dayFirst === null ? DATE_ORDER.monthFirst : 'either';
+}
+
+/** Joins a Date cell and a Time cell. A spreadsheet gives a bare date the time 0:00. */
+export function withTime(date, time) {
+  const day = date.replace(/[T\s]+(0?0:00(:00)?|12:00(:00)? ?am)$/i, '');
+  return time === '' || day.includes(':') ? date : `${day} ${time}`;
 }
 
 // For the times of our own bookkeeping. No advice rests on them, so one that a

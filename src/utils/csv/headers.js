@@ -28,11 +28,14 @@ const FIELD_HEADERS = {
 
 const ONE_CELL = /^(?:cell|c)0?([1-9]\d?)(?:v|volts|voltage)?$/;
 
-const simplify = text => text.toLowerCase().replace(/[^a-z\d]/g, '');
+// Only a unit or a format is dropped: "Voltage (nominal)" is no reading.
+const UNIT = /[([]\s*(v|volts?|m?ah|s|#|[dmyhs][dmyhs/.:\s-]+)\s*[)\]]/i;
 
-// "Voltage (per cell)" needs its bracket, and "Voltage (V)" needs it gone.
-const spellingsOf = title =>
-  [title, title.replace(/[([].*/s, '')].map(simplify);
+const spellingOf = title =>
+  title
+    .replace(UNIT, '')
+    .toLowerCase()
+    .replace(/[^a-z\d]/g, '');
 
 /**
  * Which column holds which field, and the columns "Cell 1", "Cell 2" and so on
@@ -42,7 +45,7 @@ const spellingsOf = title =>
 export function nameColumns(header) {
   const columns = header.map((title, index) => ({
     index,
-    spellings: spellingsOf(title),
+    spelling: spellingOf(title),
   }));
   const fields = {};
   for (const [field, names] of Object.entries(FIELD_HEADERS)) {
@@ -50,16 +53,16 @@ export function nameColumns(header) {
     const free = columns.filter(({ index }) => !taken.includes(index));
     const matches = names
       .split(' ')
-      .map(name => free.filter(({ spellings }) => spellings.includes(name)))
+      .map(name => free.filter(({ spelling }) => spelling === name))
       .find(found => found.length > 0);
     if (matches?.length === 1) {
       fields[field] = matches[0].index;
     }
   }
   const cells = columns
-    .map(({ index, spellings }) => ({
+    .map(({ index, spelling }) => ({
       index,
-      cell: spellings[0].match(ONE_CELL)?.[1],
+      cell: spelling.match(ONE_CELL)?.[1],
     }))
     .filter(({ cell }) => cell)
     .sort((a, b) => a.cell - b.cell)

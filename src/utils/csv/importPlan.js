@@ -5,9 +5,15 @@ import { forEachPaced } from '../pacing';
 import { isRefusal, Refusal } from '../refusal';
 import { toTimestamp } from '../time';
 import { settleColumns } from './columns';
+import { settleConventions } from './conventions';
 import { mergeReadings, runsNewestFirst } from './mergeReadings';
-import { completeKinds, packMatcher, readPackFields } from './packRows';
-import { readReading, settleConventions } from './readingRows';
+import {
+  completeKinds,
+  packMatcher,
+  readPackFields,
+  repeatGuard,
+} from './packRows';
+import { readingReader } from './readingRows';
 
 /** Maps entries, and lists those that are refused in place of their results. */
 async function readEach(entries, read, refused, onProgress) {
@@ -52,20 +58,28 @@ async function readRows(table, { ask, isSettled }, { packs, now, step }) {
   completeKinds(allFields, packs, ask);
   // Whether a value is a valid total depends on the cell count.
   const conventions =
-    isSettled() && (await settleConventions(entries, columns, now, ask));
+    isSettled() &&
+    (await settleConventions(entries, columns, {
+      now,
+      ask,
+      onProgress: step('Checking dates'),
+    }));
   if (!isSettled()) {
     return null;
   }
 
   const packFor = packMatcher(allFields, packs, toTimestamp(now));
+  const readReading = readingReader(entries, columns, conventions, now);
+  const listOnce = repeatGuard();
   const accepted = await readEach(
     entries,
-    ({ row, fields }) => {
-      const pack = packFor(fields);
-      return {
-        pack,
-        reading: readReading(row, columns, pack, conventions, now),
-      };
+    entry => {
+      const pack = packFor(entry.fields);
+      const reading = readReading(entry, pack);
+      if (!reading) {
+        listOnce(pack, entry.row);
+      }
+      return { pack, reading };
     },
     refused,
     step('Checking readings'),
@@ -76,11 +90,12 @@ async function readRows(table, { ask, isSettled }, { packs, now, step }) {
 
 async function mergeIntoFleet(accepted, { packs, readHistory, step }) {
   const readingsOf = rows => rows.map(row => row.reading).filter(Boolean);
-  const newestFirst = runsNewestFirst(readingsOf(accepted).map(r => r.time));
+  const byPack = groupBy(accepted, row => row.pack);
+  const newestFirst = runsNewestFirst([...byPack.values()].map(readingsOf));
   const histories = {};
   const additions = [];
   await forEachPaced(
-    [...groupBy(accepted, row => row.pack)],
+    [...byPack],
     async ([pack, rows]) => {
       const isNew = !packs[pack.id];
       const readings = readingsOf(newestFirst ? rows.reverse() : rows);
@@ -91,7 +106,13 @@ async function mergeIntoFleet(accepted, { packs, readHistory, step }) {
       if (added > 0) {
         histories[pack.id] = merged;
       }
-      additions.push({ pack, isNew, added, known: readings.length - added });
+      additions.push({
+        pack,
+        isNew,
+        added,
+        known: readings.length - added,
+        keepsLatest: merged.at(-1) === logs.at(-1),
+      });
     },
     step('Comparing with your packs'),
   );

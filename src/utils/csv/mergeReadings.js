@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy, sum } from '../collections';
 
 const likenessOf = log => `${Date.parse(log.loggedAt)} ${log.totalVolts}`;
 
@@ -10,23 +10,28 @@ function withoutKnown(readings, logs) {
     logs.filter(log => !idsInFile.has(log.id)),
     likenessOf,
   );
-  return readings.filter(({ log }) => {
-    const isKnown =
-      knownIds.has(log.id) || unclaimed.get(likenessOf(log))?.pop();
-    knownIds.add(log.id);
-    return !isKnown;
+  const knownTimes = new Set();
+  return readings.flatMap(reading => {
+    const { log, time } = reading;
+    if (knownIds.has(log.id) || unclaimed.get(likenessOf(log))?.pop()) {
+      knownTimes.add(time);
+      return [];
+    }
+    // A row added under a known one of the same time is the later of the two.
+    return knownTimes.has(time) ? { ...reading, time: time + 1 } : reading;
   });
 }
 
-/** Whether a file lists its newest readings first, which orders those of one day. */
-export function runsNewestFirst(times) {
-  const trend = times.reduce(
-    (total, time, index) =>
-      total + Math.sign(time - (times[index - 1] ?? time)),
-    0,
+const trendOf = readings =>
+  sum(
+    readings
+      .slice(1)
+      .map(({ time }, index) => Math.sign(time - readings[index].time)),
   );
-  return trend < 0;
-}
+
+/** Whether a file lists its newest readings first, which orders those of one day. */
+export const runsNewestFirst = readingsByPack =>
+  sum(readingsByPack.map(trendOf)) < 0;
 
 /**
  * A pack's list with a file's new readings put in by time.

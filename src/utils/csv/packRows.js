@@ -9,6 +9,7 @@ import { fieldReader, hasReading } from './columns';
 import { readTimestamp } from './dates';
 import { cellCountQuestion, chemistryQuestion } from './questions';
 import {
+  cellCountWithin,
   checkedLength,
   readCapacity,
   readCellCount,
@@ -36,11 +37,12 @@ export function readPackFields(row, columns) {
       readChemistry,
       'not supported: use LiPo, LiHV or Li-ion',
     ),
-    cellCount: read(
-      'cellCount',
-      readCellCount,
-      `not a cell count ${between(LIMITS.cellCount)}`,
-    ),
+    cellCount:
+      read(
+        'cellCount',
+        readCellCount,
+        `not a cell count ${between(LIMITS.cellCount)}`,
+      ) ?? cellCountWithin(text('chemistry')),
     capacityMah: read(
       'capacityMah',
       readCapacity,
@@ -59,10 +61,14 @@ const KIND_QUESTIONS = {
   cellCount: cellCountQuestion,
 };
 
-function onlyValue(records, field) {
-  const values = new Set(records.map(record => record[field]));
-  values.delete(undefined);
-  return values.size === 1 ? [...values][0] : undefined;
+// Namesakes that differ in either field are not one pack, and lend each other nothing.
+function agreedKind(records) {
+  const [chemistries, cellCounts] = ['chemistry', 'cellCount'].map(field =>
+    [...new Set(records.map(record => record[field]))].filter(Boolean),
+  );
+  return chemistries.length > 1 || cellCounts.length > 1
+    ? {}
+    : { chemistry: chemistries[0], cellCount: cellCounts[0] };
 }
 
 /**
@@ -70,13 +76,16 @@ function onlyValue(records, field) {
  * one for that label, and asks for the rest.
  */
 export function completeKinds(allFields, packs, ask) {
-  const inApp = groupBy(Object.values(packs), pack => labelKey(pack.label));
+  const active = Object.values(packs).filter(pack => !pack.archived);
+  const inApp = groupBy(active, pack => labelKey(pack.label));
   const inFile = groupBy(allFields, fields => fields.key);
   for (const [field, questionFor] of Object.entries(KIND_QUESTIONS)) {
     const unknown = [];
     for (const [key, namesakes] of inFile) {
       const lacking = namesakes.filter(fields => !fields[field]);
-      const value = onlyValue([...namesakes, ...(inApp.get(key) ?? [])], field);
+      const value = agreedKind([...namesakes, ...(inApp.get(key) ?? [])])[
+        field
+      ];
       lacking.forEach(fields => (fields[field] = value));
       if (lacking.length > 0 && !value) {
         unknown.push(lacking);
@@ -135,5 +144,18 @@ export function packMatcher(allFields, packs, timestamp) {
       pack.note ??= fields.note ?? null;
     }
     return pack;
+  };
+}
+
+/** Makes the check that a list does not name a pack twice: the two would become one. */
+export function repeatGuard() {
+  const lineByPack = new Map();
+  return (pack, { line }) => {
+    if (lineByPack.has(pack)) {
+      throw new Refusal(
+        `${pack.label} is already on line ${lineByPack.get(pack)}. If this is another pack, give it its own label`,
+      );
+    }
+    lineByPack.set(pack, line);
   };
 }

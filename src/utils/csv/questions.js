@@ -14,6 +14,7 @@ import { DATE_ORDER } from './dates';
  */
 
 export const NONE = 'none';
+export const AS_ABOVE = 'asAbove';
 
 const LABELS_TO_NAME = 3;
 
@@ -55,15 +56,26 @@ export const voltsModeQuestion = title => ({
   options: MODE_OPTIONS,
 });
 
-export function undatedQuestion(now) {
+export const nominalQuestion = {
+  id: 'measured',
+  prompt: "Every voltage is its pack's nominal one. Were they measured?",
+  options: [
+    { value: true, label: 'Measured' },
+    { value: false, label: 'Printed on the pack' },
+  ],
+};
+
+export function undatedQuestion(now, eachHasDateAbove) {
   const daysAgo = days => dayjs(now).subtract(days, 'day').format('YYYY-MM-DD');
   return {
     id: 'undatedDay',
     prompt: 'Some readings have no date. When were they taken?',
     options: [
+      ...(eachHasDateAbove
+        ? [{ value: AS_ABOVE, label: 'Same as the row above' }]
+        : []),
       { value: daysAgo(0), label: 'Today' },
       { value: daysAgo(1), label: 'Yesterday' },
-      // A list of packs often gives their nominal voltage, which is no reading.
       { value: NONE, label: 'Leave them out' },
     ],
     takesDay: true,

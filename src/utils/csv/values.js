@@ -29,6 +29,10 @@ export function readCellCount(text) {
   return match && within(LIMITS.cellCount, Number(match[1]));
 }
 
+/** The count in a chemistry such as "6S LiPo", else undefined. */
+export const cellCountWithin = text =>
+  readCellCount(text.match(/\d+s/i)?.[0] ?? '') ?? undefined;
+
 export function readCapacity(text) {
   const ampHours = text.match(/^(\d+(?:[.,]\d+)?)\s*ah$/i);
   if (ampHours) {
