@@ -19,7 +19,7 @@ export default function AlertBanner({ scheduler }) {
       </button>
       <button
         aria-label="Dismiss alerts"
-        onClick={() => delivered.forEach(scheduler.dismiss)}
+        onClick={() => delivered.forEach(({ id }) => scheduler.dismiss(id))}
       >
         ×
       </button>

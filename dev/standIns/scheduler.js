@@ -27,8 +27,8 @@ export default function createSchedulerStandIn(
     return alert.id;
   }
 
-  const dismiss = alert =>
-    update({ delivered: without(state.delivered, alert.id) });
+  const dismiss = async id =>
+    update({ delivered: without(state.delivered, id) });
 
   return {
     schedule: (packId, label, fireAt) =>
@@ -37,6 +37,8 @@ export default function createSchedulerStandIn(
     cancel: async id => update({ pending: without(state.pending, id) }),
     cancelAll: async () => update({ pending: [] }),
     listPending: async () => state.pending,
+    listDelivered: async () => state.delivered.map(alert => alert.id),
+    dismiss,
     getPermission: async () => state.permission,
     async requestPermission() {
       if (state.permission === PERMISSION.UNKNOWN) {
@@ -59,9 +61,8 @@ export default function createSchedulerStandIn(
         });
       }
     },
-    dismiss,
     press(alert) {
-      dismiss(alert);
+      dismiss(alert.id);
       pressHandler(alert.packId ?? null);
     },
     getState: () => state,

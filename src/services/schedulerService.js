@@ -20,6 +20,8 @@ import { alertText } from '../utils/alertText';
  * @property {(id) => Promise<void>} cancel
  * @property {() => Promise<void>} cancelAll
  * @property {() => Promise<import('../utils/alertPlan').Alert[]>} listPending
+ * @property {() => Promise<string[]>} listDelivered ids of those still on show
+ * @property {(id) => Promise<void>} dismiss
  * @property {() => Promise<string>} getPermission
  * @property {() => Promise<string>} requestPermission
  * @property {() => Promise<void>} openSettings
@@ -116,6 +118,9 @@ const schedulerService = {
     (await notifee.getTriggerNotifications()).map(({ notification }) =>
       alertOf(notification),
     ),
+  listDelivered: async () =>
+    (await notifee.getDisplayedNotifications()).map(({ id }) => id),
+  dismiss: id => notifee.cancelDisplayedNotification(id),
   getPermission: async () =>
     permissionFrom(await notifee.getNotificationSettings()),
   requestPermission: async () =>

@@ -53,13 +53,21 @@ async function applyPlan(scheduler, pending, { wanted, late }, recreate) {
 async function runPass(getState, { scheduler, clock }, { mayAsk, recreate }) {
   const permission = await readPermission(scheduler, getState(), mayAsk);
   const pending = await scheduler.listPending();
+  const deliveredIds = await scheduler.listDelivered();
   const state = getState();
   const now = clock.now();
   const live = selectAlertsInEffect(state) && permission === PERMISSION.GRANTED;
   const timers = live ? state.timers : {};
-  const plan = planAlerts({ packs: state.packs, timers, pending, now });
+  const plan = planAlerts({
+    packs: state.packs,
+    timers,
+    pending,
+    deliveredIds,
+    now,
+  });
   // A pass that failed may have been one that had to create everything again.
   await applyPlan(scheduler, pending, plan, recreate || state.alerts.failing);
+  await finishAll(plan.outdatedIds.map(id => scheduler.dismiss(id)));
   return { permission, timers: state.timers, idByPack: plan.idByPack, now };
 }
 

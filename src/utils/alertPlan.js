@@ -6,8 +6,10 @@ import { HOURS, LIMITS } from '../config/limits';
  * @typedef {{id: string, fireAt: number, packId?: string, label?: string, count?: number}} Alert
  */
 
+const PACK_PREFIX = 'pack-';
+
 export const packAlert = (packId, label, fireAt) => ({
-  id: `pack-${packId}`,
+  id: PACK_PREFIX + packId,
   packId,
   label,
   fireAt,
@@ -31,11 +33,12 @@ const covers = (alert, own) =>
 
 /**
  * What the scheduler should hold, given what it holds now.
- * @returns {{wanted: Alert[], late: Alert[], idByPack: Map<string, string>}}
+ * @returns {{wanted: Alert[], late: Alert[], outdatedIds: string[], idByPack: Map<string, string>}}
  *   `late` are pending past their time. Android has yet to deliver them, so they
- *   are left alone, and they take up places.
+ *   are left alone, and they take up places. `outdatedIds` are on show and no
+ *   longer true.
  */
-export function planAlerts({ packs, timers, pending, now }) {
+export function planAlerts({ packs, timers, pending, deliveredIds, now }) {
   const all = Object.values(timers)
     .filter(({ packId }) => packs[packId]?.archived === false)
     .map(t => packAlert(t.packId, packs[t.packId].label, alertTimeOf(t)))
@@ -58,5 +61,10 @@ export function planAlerts({ packs, timers, pending, now }) {
     wanted.push(summary);
     rest.forEach(({ packId }) => idByPack.set(packId, summary.id));
   }
-  return { wanted, late, idByPack };
+  const outdatedIds = deliveredIds.filter(id =>
+    id.startsWith(PACK_PREFIX)
+      ? !due.some(own => own.id === id)
+      : due.length === 0,
+  );
+  return { wanted, late, outdatedIds, idByPack };
 }

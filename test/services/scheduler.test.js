@@ -73,6 +73,14 @@ test('one alert or all can be cancelled', async () => {
   expect(notifications.triggers.size).toBe(0);
 });
 
+test('an alert on show can be listed and taken away', async () => {
+  native.getDisplayedNotifications.mockResolvedValueOnce([{ id: 'pack-a' }]);
+  await scheduler.dismiss(...(await scheduler.listDelivered()));
+  const cancel =
+    native.cancelDisplayedNotification ?? native.cancelAllNotificationsWithIds;
+  expect(cancel.mock.lastCall.flat()).toContain('pack-a');
+});
+
 test.each([0, NaN])('the time %d never reaches the native side', async time => {
   await expect(scheduler.schedule('a', 'A', time)).rejects.toThrow('future');
   expect(native.createTriggerNotification).not.toHaveBeenCalled();

@@ -73,6 +73,14 @@ describe('with Premium and a charged pack', () => {
     expect(phone.pending).toEqual([{ ...before, label: 'Red' }]);
   });
 
+  test('a delivered alert stays on show until the pack is discharged', async () => {
+    phone.wait(49);
+    await phone.reopen();
+    expect(await phone.scheduler.listDelivered()).toHaveLength(1);
+    await phone.log(pack, perCell(380));
+    expect(await phone.scheduler.listDelivered()).toEqual([]);
+  });
+
   test('a clock set back does not fire the alert again', async () => {
     phone.wait(48);
     await phone.reopen();

@@ -63,12 +63,14 @@ const NotifeeApiModule = {
   createTriggerNotification: jest.fn(async (notification, trigger) => {
     notifications.triggers.set(notification.id, { notification, trigger });
   }),
+  getDisplayedNotifications: jest.fn(async () => []),
   getTriggerNotifications: async () => [...notifications.triggers.values()],
   cancelTriggerNotifications: jest.fn(async () =>
     notifications.triggers.clear(),
   ),
   ...Platform.select({
     ios: {
+      cancelDisplayedNotification: jest.fn(),
       cancelTriggerNotification: jest.fn(async id =>
         notifications.triggers.delete(id),
       ),
