@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { LIMITS } from '../config/limits';
 import {
+  assertReachable,
   decodeDocument,
   encodeDocument,
   FAULTS,
@@ -51,7 +52,7 @@ async function encodeChange({ documents, histories, labelOf, onProgress }) {
 export const openDatabase = () => createAsyncStorage('stowvolt');
 
 export function createStorageService(database) {
-  /** @returns {Promise<{data: unknown} | {fault: string}>} */
+  /** @returns {Promise<{data: unknown} | {fault: string, text?: string}>} */
   async function read(key, whenMissing) {
     let text;
     try {
@@ -61,20 +62,23 @@ export function createStorageService(database) {
     }
     return text === null
       ? { data: whenMissing }
-      : decodeDocument(kindOf(key), text);
+      : { ...decodeDocument(kindOf(key), text), text };
   }
+
+  const tryReadHistory = pack => read(HISTORY + pack.id, []);
 
   const keysUnder = async prefix =>
     (await database.getAllKeys()).filter(key => key.startsWith(prefix));
 
   async function copiesOfUnreadable(keys, timestamp) {
     const copies = {};
-    await forEachPaced(keys, async key => {
-      const text = await database.getItem(key);
-      if (text !== null && decodeDocument(kindOf(key), text).fault) {
+    for (const key of keys) {
+      const { text, fault } = await read(key);
+      assertReachable(fault);
+      if (fault) {
         copies[`${SET_ASIDE}${timestamp}:${key}`] = text;
       }
-    });
+    }
     return copies;
   }
 
@@ -97,8 +101,10 @@ export function createStorageService(database) {
       return { documents, faults };
     },
 
+    tryReadHistory,
+
     async readHistory(pack) {
-      const { data, fault } = await read(HISTORY + pack.id, []);
+      const { data, fault } = await tryReadHistory(pack);
       if (fault) {
         throw new Refusal(`Can't read the history of ${pack.label}: ${fault}.`);
       }
@@ -120,11 +126,11 @@ export function createStorageService(database) {
       const emptied = Object.keys(histories)
         .filter(packId => histories[packId].length === 0)
         .map(packId => HISTORY + packId);
+      if (setAsideAt) {
+        const keys = Object.keys(entries);
+        Object.assign(entries, await copiesOfUnreadable(keys, setAsideAt));
+      }
       try {
-        if (setAsideAt) {
-          const keys = Object.keys(entries);
-          Object.assign(entries, await copiesOfUnreadable(keys, setAsideAt));
-        }
         for (const key of clearSetAside ? await keysUnder(SET_ASIDE) : []) {
           entries[key] = '';
           emptied.push(key);
@@ -134,7 +140,7 @@ export function createStorageService(database) {
         throw new Refusal("Couldn't save — try again", { cause });
       }
       if (emptied.length > 0) {
-        // The change is already safe: an empty value reads as a missing one.
+        // Only tidying: these keys hold nothing any more.
         await Promise.allSettled([database.removeMany(emptied)]);
       }
     },

@@ -1,4 +1,3 @@
-import { forEachPaced } from '../utils/pacing';
 import { Refusal } from '../utils/refusal';
 import { requirePack } from './writePath';
 
@@ -28,7 +27,7 @@ export function replace(logs, logId, replacementsOf) {
 export async function editHistories({ state, storage }, packIds, spliceOf) {
   const histories = {};
   const reversals = {};
-  await forEachPaced(packIds, async packId => {
+  for (const packId of packIds) {
     const pack = requirePack(state, packId);
     const logs = await storage.readHistory(pack);
     const { index, removed, added } = spliceOf(logs, pack);
@@ -39,6 +38,6 @@ export async function editHistories({ state, storage }, packIds, spliceOf) {
       pack,
       timer: state.timers[packId],
     };
-  });
+  }
   return { histories, reversals };
 }

@@ -6,7 +6,7 @@ import { byLabel, labelKey } from '../utils/labels';
 import { totalsOf } from '../utils/limitChecks';
 import { planParallel } from '../utils/parallelGroups';
 
-export const selectPacks = state => state.packs;
+const selectPacks = state => state.packs;
 const selectLatestLogs = state => state.latestLogs;
 export const selectNow = state => state.runtime.now;
 

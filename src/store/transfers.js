@@ -1,5 +1,9 @@
 import { createAsyncThunk } from '@reduxjs/toolkit';
-import { emptyHistories, FRESH_DOCUMENTS } from '../utils/documents';
+import {
+  assertReachable,
+  emptyHistories,
+  FRESH_DOCUMENTS,
+} from '../utils/documents';
 import { forEachPaced } from '../utils/pacing';
 import { formatForFileName, toTimestamp } from '../utils/time';
 import { changeSettings } from './slices/settingsSlice';
@@ -16,41 +20,46 @@ const readFleet =
     writeQueue(async () => {
       const { packs, latestLogs } = getState();
       const fleet = [];
-      const gaps = [];
+      const incomplete = [];
       await forEachPaced(
         Object.values(packs),
         async pack => {
-          try {
-            fleet.push({ pack, logs: await storage.readHistory(pack) });
-          } catch (error) {
-            // One damaged history must not keep the others from being saved.
-            const latest = latestLogs[pack.id];
-            fleet.push({ pack, logs: latest ? [latest.log] : [] });
-            gaps.push(`${error.message} The file has only its latest reading.`);
+          const { data, fault } = await storage.tryReadHistory(pack);
+          assertReachable(fault);
+          // One damaged history must not keep the others from being saved.
+          const latest = latestLogs[pack.id];
+          fleet.push({ pack, logs: data ?? (latest ? [latest.log] : []) });
+          if (fault) {
+            incomplete.push(pack.label);
           }
         },
         step('Reading packs'),
       );
-      return { fleet, gaps };
+      return { fleet, incomplete };
     });
 
 export const saveBackup = createAsyncThunk(
   'transfers/saveBackup',
   async ({ step }, { dispatch, getState, extra: { files, clock } }) => {
     const { encodeBackup } = await import('../utils/backup');
-    const { fleet, gaps } = await dispatch(readFleet(step));
+    const { fleet, incomplete } = await dispatch(readFleet(step));
     const savedAt = toTimestamp(clock.now());
-    const contents = { fleet, settings: getState().settings, savedAt };
+    const contents = {
+      fleet,
+      incomplete,
+      settings: getState().settings,
+      savedAt,
+    };
     const saved = await files.save({
       name: `stowvolt-backup-${formatForFileName(savedAt)}.json`,
       mimeType: 'application/json',
-      text: await encodeBackup(contents, step('Writing the backup')),
+      text: await encodeBackup(contents, step),
     });
     if (saved) {
       // The file is safe even if this note of its date cannot be written.
       await dispatch(changeSettings({ lastBackupAt: savedAt }));
     }
-    return saved && { ...saved, gaps };
+    return saved && { ...saved, incomplete };
   },
 );
 
@@ -67,7 +76,8 @@ export const restoreBackup = createChange(
   'transfers/restoreBackup',
   async ({ backup, step }, { storage, timestamp }) => {
     // From disk, since after a failed launch the store does not know of Premium.
-    const { documents } = await storage.readLaunchDocuments();
+    const { documents, faults } = await storage.readLaunchDocuments();
+    faults.forEach(({ fault }) => assertReachable(fault));
     const { settings, entitlement } = { ...FRESH_DOCUMENTS, ...documents };
     const oldPackIds = await storage.listPackIdsWithHistory();
     return {
@@ -97,13 +107,13 @@ export const exportCsv = createAsyncThunk(
   'transfers/exportCsv',
   async ({ step }, { dispatch, extra: { files, clock } }) => {
     const { encodeCsv } = await import('../utils/csv/encodeCsv');
-    const { fleet, gaps } = await dispatch(readFleet(step));
+    const { fleet, incomplete } = await dispatch(readFleet(step));
     const saved = await files.save({
       name: `stowvolt-${formatForFileName(clock.now())}.csv`,
       mimeType: 'text/csv',
       text: await encodeCsv(fleet, step('Writing the spreadsheet')),
     });
-    return saved && { ...saved, gaps };
+    return saved && { ...saved, incomplete };
   },
 );
 

@@ -15,6 +15,7 @@ import {
   faultInPack,
   isBoolean,
   isTimestamp,
+  optional,
 } from './records';
 import { Refusal } from './refusal';
 import { inputOf, measure } from './statusEngine';
@@ -34,6 +35,7 @@ const faultInFile = faultFinder({
   savedAt: isTimestamp,
   settings: settings =>
     Object.values(portableSettings(settings ?? {})).every(isBoolean),
+  incomplete: optional(Array.isArray),
   packs: Array.isArray,
 });
 
@@ -84,27 +86,32 @@ async function checkedContents(file, onProgress) {
     histories,
     settings: portableSettings(file.settings),
     savedAt: file.savedAt,
+    incomplete: file.incomplete ?? [],
     totals: totalsOf({ packs, latestLogs }),
   };
 }
 
-export async function encodeBackup({ fleet, settings, savedAt }, onProgress) {
+export async function encodeBackup(
+  { fleet, incomplete, settings, savedAt },
+  step,
+) {
   const head = {
     format: FORMAT,
     version: VERSION,
     savedAt,
     settings: portableSettings(settings),
+    incomplete,
   };
   const packs = fleet.map(({ pack, logs }) => ({ ...pack, logs }));
   // What a restore would refuse is never written.
-  await checkedContents({ ...head, packs });
+  await checkedContents({ ...head, packs }, step('Checking readings'));
 
   // A pack at a time: one call for a whole fleet would freeze the screen.
   const lines = [];
   await forEachPaced(
     packs,
     pack => lines.push(JSON.stringify(pack)),
-    onProgress,
+    step('Writing the backup'),
   );
   const text = `${JSON.stringify(head).slice(0, -1)},"packs":[\n${lines.join(',\n')}\n]}\n`;
   assertFileFits(byteLength(text));

@@ -9,6 +9,7 @@ import {
   isTimestamp,
   optional,
 } from './records';
+import { Refusal } from './refusal';
 
 const VERSION = 1;
 
@@ -40,6 +41,13 @@ export const FAULTS = {
   damaged: 'the data is damaged',
   newer: 'a newer version of Stowvolt saved the data, so update the app',
 };
+
+/** A document that did not answer may be whole, so nothing goes ahead without it. */
+export function assertReachable(fault) {
+  if (fault === FAULTS.unreachable) {
+    throw new Refusal(`Nothing was changed: ${fault}. Try again.`);
+  }
+}
 
 const faultInCellCheck = faultFinder({
   lowestCell: Number.isInteger,

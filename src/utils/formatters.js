@@ -13,4 +13,8 @@ export const describeKind = ({ chemistry, cellCount }) =>
 export const describeTotals = ({ packs, readings }) =>
   `${countOf(packs, 'pack')} and ${countOf(readings, 'reading')}`;
 
+export const describeIncomplete = labels =>
+  labels.length > 0 &&
+  `The history of ${labels.join(', ')} could not be read. The file has only the latest reading, and no earlier cell check.`;
+
 export const formatMegabytes = bytes => `${bytes / 1_000_000} MB`;

@@ -2,7 +2,8 @@ const SLICE_MS = 24;
 
 /**
  * Visits each item in order, and lets the screen draw and answer touches between
- * slices of work. A short list finishes without waiting at all.
+ * slices of work. With no `onProgress` it never waits: Android stops timers when
+ * the phone is locked, and a save must not be left hanging on one.
  * @param {(fraction: number) => void} [onProgress]
  */
 export async function forEachPaced(items, visit, onProgress) {
@@ -14,8 +15,8 @@ export async function forEachPaced(items, visit, onProgress) {
       await result;
     }
     const more = index + 1 < items.length;
-    if (more && performance.now() - sliceStart > SLICE_MS) {
-      onProgress?.((index + 1) / items.length);
+    if (onProgress && more && performance.now() - sliceStart > SLICE_MS) {
+      onProgress((index + 1) / items.length);
       await letScreenDraw();
       sliceStart = performance.now();
     }

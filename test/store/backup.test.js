@@ -86,14 +86,36 @@ test('one damaged history is named, and the rest is still backed up', async () =
   );
   await phone.addPack({}, perCell(380), perCell(390));
   disk.values.set(`logs:${pack.id}`, '{');
-  const { gaps } = await phone.do(saveBackup({ step }));
-  expect(gaps).toEqual([
-    expect.stringMatching(/Hurt.*only its latest reading/),
+  expect(await phone.do(saveBackup({ step }))).toHaveProperty('incomplete', [
+    'Hurt',
+  ]);
+  expect(await phone.do(openBackup({ step }))).toHaveProperty('incomplete', [
+    'Hurt',
   ]);
   expect(
     JSON.parse(phone.file.text).packs.map(({ logs }) => logs.length),
   ).toEqual([1, 2]);
 });
+
+test.each([
+  ['a backup', 1, phone => phone.do(saveBackup({ step }))],
+  ['a restore', 5, phone => restore(phone, WHOLE)],
+])(
+  '%s stops at a read that fails in passing',
+  async (_, failingRead, attempt) => {
+    const phone = await newPhone();
+    await phone.buy();
+    await phone.addPack({}, perCell(420));
+    const before = disk.snapshot();
+    let reads = 0;
+    disk.beforeRead = () =>
+      ++reads === failingRead && Promise.reject(new Error('Locked'));
+    await expect(attempt(phone)).rejects.toMatchObject({
+      message: expect.stringContaining('did not answer'),
+    });
+    expect(disk.snapshot()).toEqual(before);
+  },
+);
 
 test('a file cannot grant Premium, set the permission or switch alerts off', async () => {
   const phone = await newPhone();

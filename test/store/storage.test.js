@@ -1,3 +1,4 @@
+import { markPacks } from '../../src/store/slices/latestLogsSlice';
 import { deletePack } from '../../src/store/slices/packsSlice';
 import { eraseAllData } from '../../src/store/slices/settingsSlice';
 import { createChange } from '../../src/store/writePath';
@@ -35,6 +36,18 @@ test('launch reads no history, and a save only its own', async () => {
     'entitlement',
     `logs:${pack.id}`,
   ]);
+});
+
+test('a slow mark waits on no timer, which Android stops with the screen', async () => {
+  const packIds = (await phone.addPacks({ howMany: 3 })).map(({ id }) => id);
+  let time = 0;
+  const spies = [
+    jest.spyOn(global, 'setTimeout'),
+    jest.spyOn(performance, 'now').mockImplementation(() => (time += 100)),
+  ];
+  await phone.do(markPacks({ packIds, mode: 'MARKED_FULL' }));
+  expect(setTimeout).not.toHaveBeenCalled();
+  spies.forEach(spy => spy.mockRestore());
 });
 
 test('a failed write changes nothing, on disk or in memory', () => {

@@ -11,7 +11,8 @@ import TopBar from '../../components/layout/TopBar';
 import { useFleetTotals } from '../../hooks/useFleet';
 import useTask from '../../hooks/useTask';
 import useTransfers from '../../hooks/useTransfers';
-import { describeTotals } from '../../utils/formatters';
+import { describeIncomplete, describeTotals } from '../../utils/formatters';
+import { Refusal } from '../../utils/refusal';
 import BackupStatus from './BackupStatus';
 import ImportPreview from './ImportPreview';
 import RestoreButton from './RestoreButton';
@@ -32,7 +33,12 @@ export default function Records({ navigation }) {
   const saveWith = save => () =>
     run(async step => {
       const saved = await save({ step });
-      setSuccess(saved && [`Saved ${saved.name}`, ...saved.gaps].join('\n'));
+      if (saved?.incomplete.length > 0) {
+        throw new Refusal(
+          `Saved, but not whole. ${describeIncomplete(saved.incomplete)}`,
+        );
+      }
+      setSuccess(saved && `Saved ${saved.name}`);
     });
 
   function finishImport(added) {

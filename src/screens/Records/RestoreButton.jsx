@@ -4,7 +4,7 @@ import ConfirmDialog from '../../components/common/ConfirmDialog';
 import Notice from '../../components/common/Notice';
 import useNow from '../../hooks/useNow';
 import useTransfers from '../../hooks/useTransfers';
-import { describeTotals } from '../../utils/formatters';
+import { describeIncomplete, describeTotals } from '../../utils/formatters';
 import { formatMoment } from '../../utils/time';
 
 /** Picks and checks a backup, asks, and restores it. */
@@ -39,6 +39,7 @@ export default function RestoreButton({ replaces, disabled, run, onRestored }) {
           onDismiss={() => setBackup(null)}
         >
           {replaces && <Notice message={`It replaces ${replaces}.`} />}
+          <Notice message={describeIncomplete(backup.incomplete)} />
         </ConfirmDialog>
       )}
     </>

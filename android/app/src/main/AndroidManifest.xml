@@ -11,9 +11,11 @@
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
 
-    <!-- The app is in English: a right-to-left layout would only mirror the numpad. -->
+    <!-- The app is in English: a right-to-left layout would only mirror the numpad.
+         The large heap is for opening a backup, which takes about four times its size. -->
     <application
         android:name=".MainApplication"
+        android:largeHeap="true"
         android:allowBackup="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
