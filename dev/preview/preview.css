@@ -38,6 +38,13 @@ body {
   scrollbar-width: none;
 }
 
+/* On a phone a covered screen keeps its layout. React Navigation takes it away in
+   a browser, and a list that hears it is scrolled to the top comes back blank. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .alert {
   position: absolute;
   inset: 8px 8px auto;

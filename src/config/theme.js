@@ -11,6 +11,7 @@ export const colors = {
   raised: '#1C1C1C',
   backdrop: '#000000CC',
   clear: '#00000000',
+  nearlyClear: '#00000001',
   red: '#FF6363',
   yellow: '#FFD60A',
   green: '#34D980',

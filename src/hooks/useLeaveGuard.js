@@ -1,20 +1,33 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 /**
- * While there are unsaved changes, any way of leaving calls `ask(leave)` instead.
- * @returns {() => void} lifts the guard, for leaving after a save
+ * While there are unsaved changes, any way of leaving raises `question`, the props
+ * of a ConfirmDialog, instead. `lift` is for leaving after a save.
  */
-export default function useLeaveGuard(hasChanges, ask) {
+export default function useLeaveGuard(hasChanges) {
   const navigation = useNavigation();
   const isLifted = useRef(false);
+  const [heldAction, hold] = useState(null);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
-    return isLifted.current ? leave() : ask(leave);
-  });
+  usePreventRemove(hasChanges, ({ data: { action } }) =>
+    isLifted.current ? navigation.dispatch(action) : hold(action),
+  );
 
-  return () => {
-    isLifted.current = true;
+  return {
+    question: heldAction && {
+      title: 'Discard changes?',
+      message: 'What you entered has not been saved.',
+      dismissLabel: 'Keep editing',
+      confirmLabel: 'Discard',
+      onDismiss: () => hold(null),
+      onConfirm() {
+        hold(null);
+        navigation.dispatch(heldAction);
+      },
+    },
+    lift() {
+      isLifted.current = true;
+    },
   };
 }

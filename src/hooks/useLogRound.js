@@ -11,6 +11,7 @@ import {
   skip,
   startRound,
   withEntry,
+  withMode,
 } from '../utils/round';
 import { isFinished, judgeEntry } from '../utils/voltageEntry';
 import useLiveState from './useLiveState';
@@ -63,9 +64,7 @@ export default function useLogRound(packIds) {
           save();
         }
       }),
-      setMode: onOpenStop(({ entry }, mode) =>
-        update(withEntry, { ...entry, mode }),
-      ),
+      setMode: onOpenStop((_, mode) => update(withMode, mode)),
       skip: onOpenStop(() => update(skip)),
       jumpTo: index => update(jumpTo, index),
     };

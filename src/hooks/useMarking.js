@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
-import { warningHiddenByMark } from '../utils/advice';
+import { warningAgainstMark } from '../utils/advice';
 import useReadingActions from './useReadingActions';
 import useTask from './useTask';
 
@@ -9,7 +9,7 @@ function warningsFor({ packs, latestLogs }, packIds, mode) {
     .filter(id => latestLogs[id])
     .map(id => ({
       pack: packs[id],
-      warning: warningHiddenByMark(packs[id], latestLogs[id].log, mode),
+      warning: warningAgainstMark(packs[id], latestLogs[id], mode),
     }))
     .filter(({ warning }) => warning);
 }

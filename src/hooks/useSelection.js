@@ -1,16 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
-import { selectPacks } from '../store/selectors';
 
 /** `selectedIds` is null unless packs are being selected. */
-export default function useSelection() {
-  const packs = useSelector(selectPacks);
+export default function useSelection(shownIds) {
   const [chosenIds, select] = useState(null);
 
-  // A selected pack can be retired or deleted from its details.
+  // Nothing is done to a pack that the pilot cannot see.
   const selectedIds = useMemo(
-    () => chosenIds && chosenIds.filter(id => packs[id]?.archived === false),
-    [chosenIds, packs],
+    () => chosenIds && chosenIds.filter(id => shownIds.includes(id)),
+    [chosenIds, shownIds],
   );
 
   const toggle = useCallback(

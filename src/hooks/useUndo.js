@@ -1,32 +1,30 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { undoChange, undoExpired } from '../store/slices/undoSlice';
 import useTask from './useTask';
 
 const OFFER_MS = 15_000;
 
-export default function useUndo() {
+/** @param {string} [packId] offers only a change that includes this pack */
+export default function useUndo(packId) {
   const dispatch = useDispatch();
   const offer = useSelector(state => state.undo);
   const { problem, run, clearProblem } = useTask();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!offer) {
-        return undefined;
-      }
-      // An undo that failed stays on offer until it works or is outdated.
-      if (problem) {
-        return clearProblem;
-      }
-      const timeout = setTimeout(() => dispatch(undoExpired()), OFFER_MS);
-      return () => clearTimeout(timeout);
-    }, [clearProblem, dispatch, offer, problem]),
-  );
+  useEffect(() => {
+    if (!offer) {
+      return undefined;
+    }
+    // An undo that failed stays on offer until it works or is outdated.
+    if (problem) {
+      return clearProblem;
+    }
+    const timeout = setTimeout(() => dispatch(undoExpired()), OFFER_MS);
+    return () => clearTimeout(timeout);
+  }, [clearProblem, dispatch, offer, problem]);
 
   return {
-    message: offer?.message,
+    message: (!packId || offer?.reversals[packId]) && offer?.message,
     problem,
     undo: () => run(() => dispatch(undoChange(offer)).unwrap()),
   };

@@ -32,6 +32,11 @@ export function adviceFor(latest) {
 const describeLowestCell = ({ lowestCell, lowestVolts }) =>
   `cell ${lowestCell} read ${formatVolts(lowestVolts)} V`;
 
+const describeOvercharge = ({ cellVolts }) =>
+  cellVolts
+    ? `Cell ${cellVolts.indexOf(Math.max(...cellVolts)) + 1} overcharged`
+    : 'Overcharged';
+
 function describeTarget(pack, log) {
   const target = CHEMISTRIES[pack.chemistry].storageTarget * pack.cellCount;
   return log.status === STATUS.STORAGE
@@ -53,7 +58,7 @@ export function verdictFor(pack, log, lastCheck) {
     title: action,
     detail: `${formatVolts(log.perCellVolts)} V/cell · ${reason}`,
     warnings: [
-      isOvercharged(pack, log) && 'Overcharged',
+      isOvercharged(pack, log) && describeOvercharge(log),
       !cellsDecide && isUnbalanced(cellCheck) && 'Unbalanced',
     ].filter(Boolean),
   };
@@ -71,8 +76,11 @@ export function flagsFor(latest, chargedSince, now) {
   );
 }
 
-/** The warning that a mark would take off a pack, if any. */
-export function warningHiddenByMark(pack, log, mode) {
+/** The warning that a mark would hide or go against, if any. */
+export function warningAgainstMark(pack, { log, cellCheck }, mode) {
+  if (hasDeadCell(cellCheck)) {
+    return DEAD_CELL_ADVICE.action;
+  }
   if (log.status === STATUS.DEEP_LOW) {
     return 'Deep low';
   }

@@ -28,14 +28,16 @@ function cellOf({ text }) {
 
 export const startCellEntry = (pack, log) => ({
   index: 0,
+  touched: false,
   drafts: log
     ? inputOf(log).cells.map(draftOf)
     : Array(pack.cellCount).fill(EMPTY_DRAFT),
 });
 
-export const goToCell = ({ drafts }, index) => ({
+export const goToCell = (entry, index) => ({
+  ...entry,
   index,
-  drafts: drafts.map(draft => ({ ...draft, prefilled: true })),
+  drafts: entry.drafts.map(draft => ({ ...draft, prefilled: true })),
 });
 
 export function pressCellKey(entry, key) {
@@ -46,10 +48,11 @@ export function pressCellKey(entry, key) {
   }
   const draft = pressKey(entry.drafts[index], key);
   const drafts = replaceAt(entry.drafts, index, draft);
+  const typed = { index, drafts, touched: true };
   const next = nextIndexWhere(drafts, index, other => cellOf(other) === null);
   return hasBothDecimals(draft.text) && cellOf(draft) !== null && next !== -1
-    ? goToCell({ drafts }, next)
-    : { index, drafts };
+    ? goToCell(typed, next)
+    : typed;
 }
 
 /** As `judgeEntry`, with each cell's centivolts, or null where it has none. */

@@ -1,6 +1,7 @@
+import { STATUS } from '../config/statuses';
 import { groupBy } from './collections';
 import { countOf } from './formatters';
-import { DAY_MS } from './time';
+import { DAY_MS, msSince } from './time';
 import { formatVolts } from './volts';
 
 export const CHART_RANGES = {
@@ -9,14 +10,24 @@ export const CHART_RANGES = {
   all: { label: 'All', spoken: 'so far', ms: Infinity },
 };
 
+/** The shortest range that holds the latest reading. */
+export function openingRange(logs, now) {
+  const age = logs.length > 0 ? msSince(logs.at(-1).loggedAt, now) : 0;
+  return Object.keys(CHART_RANGES).find(range => age <= CHART_RANGES[range].ms);
+}
+
 /** A range's readings in time order, and the span of time to draw them on. */
 export function seriesOf(logs, range, now) {
   const cutoff = now - CHART_RANGES[range].ms;
   const points = logs
-    .map(({ id, loggedAt, perCellVolts, status }) => ({
+    .map(({ id, loggedAt, perCellVolts, cellVolts, status }) => ({
       id,
       time: Date.parse(loggedAt),
-      volts: perCellVolts,
+      // The average of a check would draw its deep-low cell above the limit.
+      volts:
+        cellVolts && status === STATUS.DEEP_LOW
+          ? Math.min(...cellVolts)
+          : perCellVolts,
       status,
     }))
     .filter(point => point.time >= cutoff)

@@ -5,6 +5,12 @@ const collator = new Intl.Collator('en', {
 
 const LAST_NUMBER = /^(.*?)(\d+)(\D*)$/s;
 
+// Counting on from "CNHL 6S" would label a 6S pack "7S".
+const ENDS_IN_RATING = /\d(s|p|c| ?mah)\b\D*$/i;
+
+const isNumbered = label =>
+  LAST_NUMBER.test(label) && !ENDS_IN_RATING.test(label);
+
 export const byLabel = (a, b) => collator.compare(a.label, b.label);
 
 export const labelKey = label => label.trim().normalize('NFKC').toLowerCase();
@@ -14,7 +20,7 @@ export const labelKey = label => label.trim().normalize('NFKC').toLowerCase();
  * @param {Set<string>} taken the keys of the labels to skip
  */
 export function freeLabels(label, count, taken) {
-  const numbered = LAST_NUMBER.test(label) ? label : `${label} 1`;
+  const numbered = isNumbered(label) ? label : `${label} 1`;
   const [, before, digits, after] = numbered.match(LAST_NUMBER);
   const labels = [];
   for (let number = BigInt(digits); labels.length < count; number++) {
@@ -31,4 +37,4 @@ export const labelsForNewPacks = (label, count, taken) =>
   count === 1 ? [label] : freeLabels(label, count, taken);
 
 export const nextSimilarLabel = (label, taken) =>
-  freeLabels(LAST_NUMBER.test(label) ? label : `${label} 2`, 1, taken)[0];
+  freeLabels(isNumbered(label) ? label : `${label} 2`, 1, taken)[0];

@@ -8,19 +8,19 @@ import { isMarkMode } from './statusEngine';
 import { hoursSince } from './time';
 import { toCentivolts } from './volts';
 
-function reasonToKeepApart(latest, now) {
-  if (!latest) {
-    return 'No reading yet';
-  }
-  const { log, cellCheck } = latest;
+function hazardOf({ log, cellCheck }) {
   if (hasDeadCell(cellCheck)) {
     return DEAD_CELL_ADVICE.action;
   }
   if (log.status === STATUS.DEEP_LOW) {
     return 'Deep low';
   }
-  if (isUnbalanced(cellCheck)) {
-    return 'Unbalanced';
+  return isUnbalanced(cellCheck) ? 'Unbalanced' : null;
+}
+
+function reasonToMeasure(log, now) {
+  if (!log) {
+    return 'No reading yet';
   }
   if (isMarkMode(log.entryMode)) {
     return 'Marked, not measured';
@@ -66,9 +66,10 @@ export function planParallel(packs, latestLogs, now) {
     if (pack.archived || latest?.log.status === STATUS.CHARGED) {
       continue;
     }
-    const reason = reasonToKeepApart(latest, now);
+    const hazard = latest && hazardOf(latest);
+    const reason = hazard ?? reasonToMeasure(latest?.log, now);
     if (reason) {
-      apart.push({ pack, reason });
+      apart.push({ pack, reason, isHazard: Boolean(hazard) });
     } else {
       eligible.push({ pack, perCell: toCentivolts(latest.log.perCellVolts) });
     }

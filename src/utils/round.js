@@ -1,6 +1,8 @@
 import { nextIndexWhere, replaceAt } from './collections';
+import { centivoltsOf } from './keypad';
 import { byLabel } from './labels';
 import { startEntry } from './voltageEntry';
+import { formatCentivolts } from './volts';
 
 /**
  * A log round has one stop for each pack. It moves on as soon as a save starts,
@@ -9,7 +11,7 @@ import { startEntry } from './voltageEntry';
  * in `entries`, so that a key does not redraw the strip of stops.
  *
  * @typedef {object} Stop
- * @property {'open' | 'skipped' | 'saving' | 'saved'} stage
+ * @property {'open' | 'unsaved' | 'skipped' | 'saving' | 'saved'} stage
  * @property {object} [log] the reading that this round saved for it
  * @property {string} [problem] why its last save failed
  */
@@ -21,6 +23,7 @@ export function startRound(packIds, { packs, latestLogs }) {
     entries: inOrder.map(pack => startEntry(pack)),
     stops: inOrder.map(pack => ({
       pack,
+      isNew: !latestLogs[pack.id],
       cellCheck: latestLogs[pack.id]?.cellCheck,
       stage: 'open',
     })),
@@ -35,8 +38,6 @@ export const currentStop = ({ index, stops, entries }) => ({
 export const isOver = round =>
   round.stops.every(({ stage }) => stage === 'saved' || stage === 'skipped');
 
-export const jumpTo = (round, index) => ({ ...round, index });
-
 export const withEntry = (round, entry, index = round.index) => ({
   ...round,
   entries: replaceAt(round.entries, index, entry),
@@ -47,9 +48,36 @@ const updateStop = (round, index, fields) => ({
   stops: replaceAt(round.stops, index, { ...round.stops[index], ...fields }),
 });
 
+const holdsTyping = ({ stage, entry }) =>
+  stage !== 'saving' && entry.text !== '' && !entry.prefilled;
+
+export const hasUnsavedEntry = round =>
+  holdsTyping(currentStop(round)) ||
+  round.stops.some(({ stage }) => stage === 'unsaved');
+
+/** A stop left with something typed comes round again, even one that was saved. */
+export function jumpTo(round, index) {
+  const left = holdsTyping(currentStop(round))
+    ? updateStop(round, round.index, { stage: 'unsaved' })
+    : round;
+  return { ...left, index };
+}
+
+/** Packs never logged have no mode of their own yet, and follow the pilot's choice. */
+export const withMode = (round, mode) => ({
+  ...round,
+  entries: round.entries.map((entry, at) =>
+    at === round.index || (round.stops[at].isNew && entry.text === '')
+      ? { ...entry, mode }
+      : entry,
+  ),
+});
+
+const isWaiting = ({ stage }) => stage === 'open' || stage === 'unsaved';
+
 function leaveStop(round, stage) {
   const left = updateStop(round, round.index, { stage, problem: null });
-  const next = nextIndexWhere(left.stops, left.index, s => s.stage === 'open');
+  const next = nextIndexWhere(left.stops, left.index, isWaiting);
   return next === -1 ? left : jumpTo(left, next);
 }
 
@@ -69,7 +97,14 @@ export function saveSucceeded(round, index, log) {
 }
 
 export function saveFailed(round, index, problem) {
-  const failed = updateStop(round, index, { stage: 'open', problem });
+  // With both decimals filled in, it ignores digits meant for the next pack.
+  const entry = round.entries[index];
+  const text = formatCentivolts(centivoltsOf(entry.text));
+  const failed = updateStop(
+    withEntry(round, { ...entry, text }, index),
+    index,
+    { stage: 'unsaved', problem },
+  );
   // When several writes fail in a row, the first is the one to go back to.
   return currentStop(round).problem ? failed : jumpTo(failed, index);
 }

@@ -1,11 +1,10 @@
 import { number, object, string } from 'yup';
 import { CHEMISTRIES } from '../config/chemistries';
 import { LIMITS } from '../config/limits';
-import { isWithin } from './collections';
-import { labelsForNewPacks } from './labels';
+import { freeLabels } from './labels';
 
 // yup alone would read "1e3" as a thousand and "0x64" as a hundred.
-function fromDigits(_, typed) {
+function fromDigits(typed) {
   const text = String(typed ?? '').trim();
   if (text === '') {
     return undefined;
@@ -13,10 +12,10 @@ function fromDigits(_, typed) {
   return /^\d+$/.test(text) ? Number(text) : NaN;
 }
 
-function wholeNumber(name, { min, max }) {
-  const message = `${name} must be a whole number from ${min} to ${max}`;
+function wholeNumber({ min, max }) {
+  const message = `Use ${min} to ${max}`;
   return number()
-    .transform(fromDigits)
+    .transform((_, typed) => fromDigits(typed))
     .typeError(message)
     .min(min, message)
     .max(max, message);
@@ -27,15 +26,18 @@ const textUpTo = (name, length) =>
 
 const note = textUpTo('A note', LIMITS.noteLength);
 
-function seriesFits(howMany, { parent, options }) {
-  return (
-    !isWithin(howMany, LIMITS.packsAtOnce) ||
-    howMany === 1 ||
-    labelsForNewPacks(parent.label, howMany, options.context.takenLabels).every(
-      label => label.length <= LIMITS.labelLength,
-    )
-  );
+/** The labels that the form asks for, if it asks for several. */
+export function seriesFor(label, howMany, takenLabels) {
+  const count = fromDigits(howMany);
+  return label.trim() !== '' && count > 1 && count <= LIMITS.packsAtOnce.max
+    ? freeLabels(label.trim(), count, takenLabels)
+    : null;
 }
+
+const seriesFits = (howMany, { parent, options }) =>
+  !seriesFor(parent.label, howMany, options.context.takenLabels)?.some(
+    label => label.length > LIMITS.labelLength,
+  );
 
 /** Needs the context `{takenLabels}`. */
 export const packSchema = object({
@@ -43,11 +45,9 @@ export const packSchema = object({
     'Give the pack a label',
   ),
   chemistry: string().oneOf(Object.keys(CHEMISTRIES)).required(),
-  cellCount: wholeNumber('Cells', LIMITS.cellCount).required(),
-  capacityMah: wholeNumber('Capacity', LIMITS.capacityMah)
-    .nullable()
-    .default(null),
-  howMany: wholeNumber('How many', LIMITS.packsAtOnce)
+  cellCount: wholeNumber(LIMITS.cellCount).required(),
+  capacityMah: wholeNumber(LIMITS.capacityMah).nullable().default(null),
+  howMany: wholeNumber(LIMITS.packsAtOnce)
     .default(1)
     .test(
       'series-fits',

@@ -40,6 +40,9 @@ export function describeAge(timestamp, now) {
 
 export function formatDuration(ms) {
   const hours = Math.floor(ms / HOUR_MS);
+  if (hours >= 4 * 24) {
+    return `${Math.floor(hours / 24)} d ${hours % 24} h`;
+  }
   const minutes = `${Math.floor((ms % HOUR_MS) / MINUTE_MS)} min`;
   return hours > 0 ? `${hours} h ${minutes}` : minutes;
 }

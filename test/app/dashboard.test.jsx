@@ -133,3 +133,9 @@ test('a mark that fails keeps the selection', async () => {
   await tap('Close');
   expect(screen.queryByText("Couldn't save — try again")).toBeNull();
 });
+
+test('a mark leaves out selected packs that a filter hides', async () => {
+  await openApp(phone);
+  await tap('Select packs', 'Select all', 'In storage: 1', 'Mark full');
+  expect(screen.getByText('1 pack marked full')).toBeOnTheScreen();
+});

@@ -45,9 +45,9 @@ describe('the editor', () => {
   test.each([
     ['Label', '  ', 'Give the pack a label'],
     ['Label', 'x'.repeat(25), 'A label can have up to 24 characters'],
-    ['Capacity', '99', 'Capacity must be a whole number from 100 to 50000'],
-    ['Capacity', '1e3', 'Capacity must be a whole number from 100 to 50000'],
-    ['How many', '51', 'How many must be a whole number from 1 to 50'],
+    ['Capacity', '99', 'Use 100 to 50000'],
+    ['Capacity', '1e3', 'Use 100 to 50000'],
+    ['How many', '51', 'Use 1 to 50'],
     ['How many', '2', 'Shorten the label to make room for its numbers'],
     ['Note', 'x'.repeat(201), 'A note can have up to 200 characters'],
   ])('refuses a bad %s', async (field, text, error) => {
@@ -125,6 +125,22 @@ describe('a reading', () => {
     await tap(rows()[0], 'Save');
     expect(rows()[0]).toHaveTextContent(/Marked full/);
   });
+});
+
+test('cells are not discarded unasked, and a dead one is named before a mark', async () => {
+  await openDetails();
+  await tap(
+    'Check cells',
+    ...keys('430'.repeat(5)),
+    'Back',
+    'Keep editing',
+    ...keys('000'),
+    'Save',
+  );
+  await tap('Back', 'Select packs', 'Select all', 'Mark full');
+  expect(screen.getByLabelText('Mark full?')).toHaveTextContent(
+    /R6-01Do not charge/,
+  );
 });
 
 test('retiring a red pack says that it is still full', async () => {

@@ -77,3 +77,29 @@ test('Auto waits when digits per cell could begin a total', async () => {
   await tap('0', 'Switch to Total', 'Save & next');
   expect(await stored()).toEqual([[25.2], [], []]);
 });
+
+test('a correction left unsaved comes round again, and is not discarded unasked', async () => {
+  await tap(
+    'Log round',
+    ...keys('2280'),
+    'Save & next',
+    /^P1,/,
+    ...keys('2520'),
+    'P2',
+  );
+  expect(control('P1, Not saved')).toBeOnTheScreen();
+  await tap('Close', 'Keep editing', 'Skip', 'Skip', 'Save & next');
+  expect(await stored()).toEqual([[25.2], [], []]);
+  expect(tileNames()).toHaveLength(3);
+});
+
+test('digits meant for the next pack do not change a value whose write failed', async () => {
+  disk.failWrites(true);
+  await tap('Log round', ...keys('24'), 'Save & next', ...keys('2280'));
+  expect([current(), readout()]).toEqual(['P1', '24.00']);
+});
+
+test('Per cell carries on to packs that were never logged', async () => {
+  await tap('Log round', 'Auto', 'Per cell', ...keys('380381382'));
+  expect(await stored()).toEqual([[22.8], [22.86], [22.92]]);
+});

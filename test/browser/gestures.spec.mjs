@@ -1,24 +1,70 @@
 import { expect } from '@playwright/test';
 import { expectTile, test } from './support/fixtures.mjs';
 
+/** Taps again once the first tap has had its `effect`, with the clock held meanwhile. */
+async function doubleTap(page, target, effect) {
+  await target.tap({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const tap = () => page.touchscreen.tap(x + width / 4, y + height / 2);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await tap();
+  await effect.waitFor();
+  await tap();
+  await page.clock.resume();
+}
+
 test('a double tap on Save makes one reading and opens nothing', async ({
   pilot,
   page,
 }) => {
   await pilot.addPack('R6-01');
   await pilot.tap(pilot.tile('R6-01'), ...'2280');
-  const { x, y, width, height } = await pilot.control('Save').boundingBox();
-  // With the clock held, the second tap is a fast one on however slow a machine.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  const tapSave = () => page.touchscreen.tap(x + width / 4, y + height / 2);
-  await tapSave();
-  await pilot.part('grid').waitFor();
-  await tapSave();
-  await page.clock.resume();
-
+  await doubleTap(page, pilot.control('Save'), pilot.part('grid'));
   await pilot.hold(pilot.tile('R6-01'));
   await expect(pilot.part('reading')).toHaveCount(1);
+});
+
+test('a double tap on "Log round" skips no pack', async ({ pilot, page }) => {
+  await pilot.addPack('P1', { howMany: 2 });
+  await doubleTap(page, pilot.control('Log round'), pilot.part('numpad'));
+  await pilot.tap(...'2280', 'Save & next');
+  await expect(pilot.control('P1, 3.80, Safe to store')).toBeVisible();
+});
+
+test('a double tap marks one parallel group, not also the next', async ({
+  pilot,
+  page,
+}) => {
+  await pilot.addPack('P1', { howMany: 4 });
+  await pilot.tap('Log round', 'Auto', ...'2100210022202220', 'Parallel');
+  await doubleTap(
+    page,
+    pilot.text('Mark full').first(),
+    pilot.text('2 packs marked full'),
+  );
+  await pilot.tap('Back');
+  await expect(pilot.control('Charged: 2')).toBeVisible();
+});
+
+test('a grid left in mid-scroll comes back as it was', async ({
+  pilot,
+  page,
+}) => {
+  await pilot.addPack('P1', { howMany: 40 });
+  const last = pilot.tile('P40');
+  await expect(async () => {
+    await pilot.part('grid').evaluate(grid => (grid.scrollTop += 600));
+    await expect(last).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await pilot.part('grid').evaluate(grid => {
+    grid.dispatchEvent(new Event('scroll'));
+    document.querySelector('[aria-label=Settings]').click();
+  });
+  // Long enough for the list to hear that the scroll has ended.
+  await page.waitForTimeout(500);
+  await pilot.tap('Back');
+  await expect(last).toBeInViewport();
 });
 
 test('a swipe deletes a reading without opening it, and can be undone', async ({

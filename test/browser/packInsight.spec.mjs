@@ -75,6 +75,8 @@ test('packs that can share a board are grouped, and marked together', async ({
   }
   await pilot.tap('Mark full');
   await expect(pilot.part('board')).toHaveCount(0);
+  await pilot.tap('Measure 2 packs', 'Skip', ...'2160', 'Save & next');
+  await expect(pilot.text('Li-ion 6S · 3.60 V/cell')).toBeVisible();
   await pilot.tap('Back');
   await expect(pilot.control('Charged: 5')).toBeVisible();
 });

@@ -40,7 +40,7 @@ const TOURS = {
       pilot.tile(LONG),
       'Pack details',
     );
-    await look('details with one reading', 'Charges');
+    await look('details with one reading', 'Spent full');
     await pilot.tap('Retire pack');
     await look('retire dialog');
     await pilot.tap('Cancel', 'Add note');

@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { describeSeries, seriesOf, thin } from '../../src/utils/chartSeries';
+import {
+  describeSeries,
+  openingRange,
+  seriesOf,
+  thin,
+} from '../../src/utils/chartSeries';
 import { treatmentOf } from '../../src/utils/treatment';
 import {
   cellCheck,
@@ -92,6 +97,17 @@ describe('the chart', () => {
       '1 reading so far, 3.30 volts per cell',
     );
     expect(summary('month', [])).toBe('No readings in the last 30 days');
+  });
+
+  test('opens on the shortest range that has the latest reading', () => {
+    const ranges = [0, 1, 2, 3].map(count =>
+      openingRange(logs.slice(0, count), START),
+    );
+    expect(ranges).toEqual(['month', 'all', 'year', 'month']);
+  });
+
+  test('draws a deep-low cell check at its lowest cell', () => {
+    expect(summary('all', history([0, cellCheck(400, 310)]))).toContain('3.10');
   });
 
   test('has room for a lone reading and for one later than now', () => {

@@ -68,6 +68,12 @@ describe('a cell check', () => {
     expect(statusOf(400, 400, 340)).toBe('STORAGE');
   });
 
+  test('names an overcharged cell', () => {
+    expect(verdict({ cellCount: 2 }, cellCheck(410, 438)).warnings).toContain(
+      'Cell 2 overcharged',
+    );
+  });
+
   test('needs a valid average and no cell over 4.40', () => {
     expect(statusOf(380, 0)).toBeUndefined();
     expect(statusOf(380, 441)).toBeUndefined();

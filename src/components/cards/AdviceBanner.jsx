@@ -28,7 +28,7 @@ export default function AdviceBanner({ banner, dense, children }) {
         tone && { backgroundColor: colors[tone], borderColor: colors[tone] },
       ]}
     >
-      {!children && !(dense && crowded) && (
+      {!children && !(dense && warnings.length > 0) && (
         <Glyph name={icon} size={dense ? 24 : 30} color={color} />
       )}
       <Announced message={`${title}. ${detail}`} style={styles.text}>

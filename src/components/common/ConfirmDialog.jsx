@@ -18,7 +18,14 @@ export default function ConfirmDialog({
 }) {
   return (
     <Portal>
-      <Dialog visible style={styles.dialog} onDismiss={onDismiss}>
+      {/* A tap beside it is as often meant for the keyboard, or is a second tap. */}
+      <Dialog
+        visible
+        dismissable={false}
+        dismissableBackButton
+        style={styles.dialog}
+        onDismiss={onDismiss}
+      >
         <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
           <ScrollView
             contentContainerStyle={styles.body}
@@ -53,7 +60,10 @@ export default function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '92%',
+    // On iOS this is a share of the dialog's own outer layer, so less would clip it.
+    maxHeight: '100%',
+    flexShrink: 1,
+    marginVertical: 16,
     marginHorizontal: 16,
     borderRadius: 20,
     borderWidth: 1,

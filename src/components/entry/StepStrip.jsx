@@ -1,22 +1,31 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { sizes } from '../../config/theme';
 import StepChip from './StepChip';
 
-const MIN_CHIP_WIDTH = 76;
-const WIDTH_PER_CHARACTER = 10;
+// Widths known ahead let the list jump to a chip that it has not drawn.
+const widthOf = label => Math.max(76, label.length * 9 + 24);
+
+function layOut(steps) {
+  let end = sizes.gutter;
+  return steps.map(({ label }, index) => {
+    const offset = end;
+    end += widthOf(label) + sizes.gap;
+    return { index, offset, length: end - offset };
+  });
+}
 
 /** @param {{key, label, result?, spoken?, tone?, icon?}[]} props.steps */
 export default function StepStrip({ steps, index, onJump }) {
   const list = useRef(null);
-  // One width for all lets the list jump to a chip that it has not drawn.
-  const longest = Math.max(...steps.map(step => step.label.length));
-  const width = Math.max(MIN_CHIP_WIDTH, longest * WIDTH_PER_CHARACTER + 16);
-  const pitch = width + sizes.gap;
+  const [isMeasured, setMeasured] = useState(false);
+  const layouts = layOut(steps);
 
   useEffect(() => {
-    list.current.scrollToIndex({ index, viewPosition: 0.5 });
-  }, [index]);
+    if (isMeasured) {
+      list.current.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+  }, [index, isMeasured]);
 
   return (
     <FlatList
@@ -24,22 +33,19 @@ export default function StepStrip({ steps, index, onJump }) {
       horizontal
       role="tablist"
       data={steps}
-      getItemLayout={(_, at) => ({
-        index: at,
-        length: pitch,
-        offset: sizes.gutter + pitch * at,
-      })}
+      getItemLayout={(_, at) => layouts[at]}
       initialNumToRender={6}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
+      onLayout={() => setMeasured(true)}
       renderItem={({ item: { key, ...step }, index: at }) => (
         <StepChip
           key={key}
           {...step}
           index={at}
-          width={width}
+          width={widthOf(step.label)}
           current={at === index}
           onPress={onJump}
         />

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import {
   CHART_RANGES,
   describeSeries,
+  openingRange,
   seriesOf,
 } from '../../utils/chartSeries';
+import Caption from '../common/Caption';
 import MutedText from '../common/MutedText';
 import Segments from '../common/Segments';
 import layout from '../layout/styles';
@@ -16,13 +18,25 @@ const RANGES = Object.entries(CHART_RANGES).map(([value, { label }]) => ({
 }));
 
 export default memo(function HistoryChart({ logs, chemistry, now }) {
-  const [range, setRange] = useState('month');
+  const [range, setRange] = useState(() => openingRange(logs, now));
   const [width, setWidth] = useState(0);
   const series = useMemo(() => seriesOf(logs, range, now), [logs, range, now]);
   const summary = describeSeries(series.points, range);
 
   return (
     <View style={layout.stack}>
+      <View style={styles.head}>
+        <View style={layout.fill}>
+          <Caption role="heading">Volts per cell</Caption>
+        </View>
+        <Segments
+          label="Chart range"
+          options={RANGES}
+          value={range}
+          style={styles.ranges}
+          onChange={setRange}
+        />
+      </View>
       <View
         accessible
         role="img"
@@ -42,17 +56,13 @@ export default memo(function HistoryChart({ logs, chemistry, now }) {
           <MutedText style={styles.empty}>{summary}</MutedText>
         )}
       </View>
-      <Segments
-        label="Chart range"
-        options={RANGES}
-        value={range}
-        onChange={setRange}
-      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', marginTop: 4 },
+  ranges: { width: 222, marginTop: 8 },
   plot: { height: PLOT_HEIGHT },
   empty: {
     position: 'absolute',

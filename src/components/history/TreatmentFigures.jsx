@@ -10,7 +10,7 @@ import layout from '../layout/styles';
 export default memo(function TreatmentFigures({ logs, now }) {
   const { charges, msFull, lowestVolts, deepLows } = treatmentOf(logs, now);
   const figures = [
-    ['Charges', formatNumber(charges)],
+    [charges === 1 ? 'Charge' : 'Charges', formatNumber(charges)],
     ['Spent full', `${formatNumber(Math.floor(msFull / HOUR_MS))} h`],
     ['Lowest V/cell', lowestVolts === null ? '–' : formatVolts(lowestVolts)],
     deepLows > 0 && ['Went deep low', `${formatNumber(deepLows)}×`],

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { Circle, Line, Polyline, Rect, Svg, Text } from 'react-native-svg';
 import { CHEMISTRIES } from '../../config/chemistries';
-import { STATUS_ADVICE } from '../../config/statuses';
+import { STATUS, STATUS_ADVICE } from '../../config/statuses';
 import { colors, theme } from '../../config/theme';
 import { thin } from '../../utils/chartSeries';
 import { formatDay } from '../../utils/time';
@@ -46,9 +46,22 @@ export default function VoltagePlot({ series, chemistry, now, width }) {
   );
   const level = centivolts => y(toVolts(centivolts));
   const isSparse = points.length <= MAX_DOTS;
+  const dots = points.filter(
+    point =>
+      isSparse || point.status === STATUS.DEEP_LOW || point === points.at(-1),
+  );
 
   return (
     <Svg aria-hidden width={width} height={PLOT_HEIGHT}>
+      {/* A long history fades to a shaded band, under the limits. */}
+      <Polyline
+        points={points.map(p => `${x(p.time)},${y(p.volts)}`).join(' ')}
+        fill="none"
+        stroke={colors.text}
+        strokeOpacity={isSparse ? 1 : 0.3}
+        strokeWidth={isSparse ? 1.5 : COLUMN_WIDTH}
+        strokeLinejoin="round"
+      />
       <Rect
         x={left}
         y={level(storageMax)}
@@ -76,14 +89,7 @@ export default function VoltagePlot({ series, chemistry, now, width }) {
           {formatCentivolts(limit)}
         </AxisLabel>
       ))}
-      <Polyline
-        points={points.map(p => `${x(p.time)},${y(p.volts)}`).join(' ')}
-        fill="none"
-        stroke={colors.text}
-        strokeWidth={isSparse ? 1.5 : 0.75}
-        strokeLinejoin="round"
-      />
-      {(isSparse ? points : points.slice(-1)).map(point => (
+      {dots.map(point => (
         <Circle
           key={point.id}
           cx={x(point.time)}

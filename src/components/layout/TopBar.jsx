@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     paddingHorizontal: 4,
   },
-  roomy: { minHeight: 64 },
+  roomy: { minHeight: 64, paddingVertical: 6 },
   titles: {
     flex: 1,
     flexDirection: 'row',

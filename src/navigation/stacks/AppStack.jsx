@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import ReturnShield from '../../components/layout/ReturnShield';
 import Screen from '../../components/layout/Screen';
+import TapShield from '../../components/layout/TapShield';
 import { ROUTES } from '../../config/routes';
 import Dashboard from '../../screens/Dashboard/Dashboard';
 import CellCheck from '../../screens/Log/CellCheck';
@@ -13,8 +13,12 @@ import ParallelCharging from '../../screens/Parallel/ParallelCharging';
 import Records from '../../screens/Records/Records';
 import Paywall from '../../screens/Settings/Paywall';
 import Settings from '../../screens/Settings/Settings';
+import DoubleTapGuard from '../DoubleTapGuard';
 
 const Stack = createNativeStackNavigator();
+
+// From iOS 26 a swipe anywhere goes back, as a thumb sliding off a key would.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // A numpad that is still sliding in takes the first digit on the wrong key.
 const AT_ONCE = { animation: 'none' };
@@ -22,16 +26,22 @@ const AT_ONCE = { animation: 'none' };
 const screenLayout = ({ children }) => (
   <Screen>
     {children}
-    <ReturnShield />
+    <DoubleTapGuard />
+  </Screen>
+);
+
+// A round takes keys straight after each save, so it guards only against a second
+// tap on "Log round", which would land on Skip.
+const roundLayout = ({ children }) => (
+  <Screen>
+    {children}
+    <TapShield foot />
   </Screen>
 );
 
 export default function AppStack() {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={screenLayout}
-    >
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
       <Stack.Screen name={ROUTES.dashboard} component={Dashboard} />
       <Stack.Screen
         name={ROUTES.quickLog}
@@ -41,6 +51,7 @@ export default function AppStack() {
       <Stack.Screen
         name={ROUTES.logRound}
         component={LogRound}
+        layout={roundLayout}
         options={AT_ONCE}
       />
       <Stack.Screen

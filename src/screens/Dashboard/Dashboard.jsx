@@ -21,7 +21,7 @@ import ToneCounts from './ToneCounts';
 
 export default function Dashboard({ navigation }) {
   const filter = usePackFilter();
-  const selection = useSelection();
+  const selection = useSelection(filter.packIds);
   const { selectedIds, endSelection } = selection;
   const marking = useMarking(endSelection);
   useBackButton(
@@ -77,7 +77,11 @@ export default function Dashboard({ navigation }) {
         <EmptyState
           icon="magnify"
           title="No packs match"
-          message="Search by label, note, chemistry or cells, such as 6S."
+          message={
+            filter.query
+              ? 'Search by label, note, chemistry or cells, such as 6S.'
+              : 'No pack has this status now.'
+          }
         >
           <ActionButton small onPress={filter.showAll}>
             Show all packs

@@ -32,11 +32,6 @@ export default function CellCheck({ navigation, route }) {
   const type = useCallback(key => update(pressCellKey, key), [update]);
   const jump = useCallback(index => update(goToCell, index), [update]);
 
-  async function save(input) {
-    await saveReading({ packId, logId: logToEdit?.id, input });
-    navigation.goBack();
-  }
-
   return (
     <>
       <TopBar
@@ -48,6 +43,7 @@ export default function CellCheck({ navigation, route }) {
       <SingleEntry
         packId={packId}
         judged={judged}
+        asksToDiscard={entry.touched}
         readInput={() => judgeCellEntry(pack, read()).input}
         strip={
           <StepStrip
@@ -57,7 +53,8 @@ export default function CellCheck({ navigation, route }) {
           />
         }
         onKey={type}
-        onSave={save}
+        onSave={input => saveReading({ packId, logId: logToEdit?.id, input })}
+        onDone={navigation.goBack}
       />
     </>
   );

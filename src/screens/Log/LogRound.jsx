@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
 import EntryPad from '../../components/entry/EntryPad';
 import NumpadKey from '../../components/entry/NumpadKey';
 import useKeyTick from '../../hooks/useKeyTick';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useLogRound from '../../hooks/useLogRound';
 import useTask from '../../hooks/useTask';
-import { currentStop, isOver } from '../../utils/round';
+import { currentStop, hasUnsavedEntry, isOver } from '../../utils/round';
 import { judgeEntry } from '../../utils/voltageEntry';
 import RetireDialog from '../Pack/RetireDialog';
 import RoundHeader from './RoundHeader';
@@ -20,12 +22,14 @@ export default function LogRound({ navigation, route }) {
   const { problem: switchProblem, run, clearProblem } = useTask();
   const [isRetiring, setRetiring] = useState(false);
 
+  const guard = useLeaveGuard(hasUnsavedEntry(round));
+
   useEffect(clearProblem, [clearProblem, entry]);
 
   const hasEnded = isOver(round);
   useEffect(() => {
     if (hasEnded) {
-      navigation.popToTop();
+      navigation.goBack();
     }
   }, [hasEnded, navigation]);
 
@@ -55,6 +59,7 @@ export default function LogRound({ navigation, route }) {
           onPress={useKeyTick(save)}
         />
       </EntryPad>
+      {guard.question && <ConfirmDialog {...guard.question} />}
       {isRetiring && (
         <RetireDialog
           packId={pack.id}

@@ -3,9 +3,9 @@ import StepStrip from '../../components/entry/StepStrip';
 import { adviceFor } from '../../utils/advice';
 import { formatVolts } from '../../utils/volts';
 
-function stepOf({ pack, cellCheck, stage, log, problem }) {
+function stepOf({ pack, cellCheck, stage, log }) {
   const step = { key: pack.id, label: pack.label };
-  if (problem) {
+  if (stage === 'unsaved') {
     return { ...step, result: 'Not saved' };
   }
   if (!log) {

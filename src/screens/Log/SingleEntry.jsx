@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
 import EntryPad from '../../components/entry/EntryPad';
 import NumpadKey from '../../components/entry/NumpadKey';
 import useKeyTick from '../../hooks/useKeyTick';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useTask from '../../hooks/useTask';
 import RetireDialog from '../Pack/RetireDialog';
 
@@ -11,8 +13,10 @@ export default function SingleEntry({
   packId,
   judged,
   readInput,
+  asksToDiscard = false,
   onKey,
   onSave,
+  onDone,
   ...padProps
 }) {
   const navigation = useNavigation();
@@ -20,12 +24,22 @@ export default function SingleEntry({
 
   const [isRetiring, setRetiring] = useState(false);
 
+  const guard = useLeaveGuard(asksToDiscard);
+
   useEffect(clearProblem, [clearProblem, judged]);
+
+  function leaveBy(navigate) {
+    guard.lift();
+    navigate();
+  }
 
   const save = useKeyTick(() => {
     const input = readInput();
     if (input) {
-      run(() => onSave(input));
+      run(async () => {
+        await onSave(input);
+        leaveBy(onDone);
+      });
     }
   });
 
@@ -45,10 +59,11 @@ export default function SingleEntry({
           onPress={save}
         />
       </EntryPad>
+      {guard.question && <ConfirmDialog {...guard.question} />}
       {isRetiring && (
         <RetireDialog
           packId={packId}
-          onRetired={navigation.popToTop}
+          onRetired={() => leaveBy(navigation.popToTop)}
           onClose={() => setRetiring(false)}
         />
       )}

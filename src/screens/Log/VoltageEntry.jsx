@@ -24,7 +24,6 @@ export default function VoltageEntry({ pack, lastCheck, logToEdit, onDone }) {
     if (!read().prefilled) {
       await saveReading({ packId: pack.id, logId: logToEdit?.id, input });
     }
-    onDone();
   }
 
   return (
@@ -36,6 +35,7 @@ export default function VoltageEntry({ pack, lastCheck, logToEdit, onDone }) {
       onMode={setMode}
       onKey={type}
       onSave={save}
+      onDone={onDone}
     />
   );
 }

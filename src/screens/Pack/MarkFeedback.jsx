@@ -13,7 +13,7 @@ export default function MarkFeedback({ marking }) {
   return (
     <ConfirmDialog
       title={`Mark ${MARK_NAMES[question.mode]}?`}
-      message={`A mark is not a measurement, and this one would hide the warning on ${countOf(question.warnings.length, 'pack')}.`}
+      message={`A mark is not a measurement, and there is a warning on ${countOf(question.warnings.length, 'pack')}.`}
       confirmLabel="Mark anyway"
       onConfirm={confirm}
       onDismiss={cancel}

@@ -86,7 +86,13 @@ export default function PackDetail({ navigation, route }) {
         )}
       />
       <BottomBar
-        notices={problem ? <Notice message={problem} /> : <UndoNotice />}
+        notices={
+          problem ? (
+            <Notice message={problem} />
+          ) : (
+            <UndoNotice packId={packId} />
+          )
+        }
       >
         {pack.archived ? (
           <ActionButton

@@ -52,20 +52,12 @@ export default function PackEditor({ navigation, route }) {
     ),
   });
 
-  const allowLeaving = useLeaveGuard(formState.isDirty, leave =>
-    setQuestion({
-      title: 'Discard changes?',
-      message: 'What you entered has not been saved.',
-      dismissLabel: 'Keep editing',
-      confirmLabel: 'Discard',
-      onConfirm: leave,
-    }),
-  );
+  const guard = useLeaveGuard(formState.isDirty);
 
   const finishWith = write =>
     run(async () => {
       await write();
-      allowLeaving();
+      guard.lift();
       navigation.popToTop();
     });
 
@@ -113,6 +105,7 @@ export default function PackEditor({ navigation, route }) {
           Save
         </ActionButton>
       </BottomBar>
+      {guard.question && <ConfirmDialog {...guard.question} />}
       {question && (
         <ConfirmDialog
           {...question}

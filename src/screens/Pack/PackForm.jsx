@@ -6,29 +6,15 @@ import MutedText from '../../components/common/MutedText';
 import Segments from '../../components/common/Segments';
 import layout from '../../components/layout/styles';
 import { CHEMISTRY_OPTIONS } from '../../config/chemistries';
-import { LIMITS } from '../../config/limits';
 import useFieldInView from '../../hooks/useFieldInView';
-import { freeLabels, labelKey } from '../../utils/labels';
+import { labelKey } from '../../utils/labels';
+import { seriesFor } from '../../utils/schemas';
 import CellStepper from './CellStepper';
-
-function describeSeries(label, howMany, takenLabels) {
-  const count = Number(howMany);
-  if (
-    !label ||
-    !Number.isInteger(count) ||
-    count < 2 ||
-    count > LIMITS.packsAtOnce.max
-  ) {
-    return null;
-  }
-  const labels = freeLabels(label, count, takenLabels);
-  return `${labels[0]} to ${labels.at(-1)}`;
-}
 
 export default function PackForm({ control, pack, takenLabels }) {
   const { label, chemistry, howMany } = useWatch({ control });
   const { scroll, section, field } = useFieldInView();
-  const series = describeSeries(label.trim(), howMany, takenLabels);
+  const series = seriesFor(label, howMany, takenLabels);
   const key = labelKey(label);
   const isTaken =
     !series && takenLabels.has(key) && key !== labelKey(pack?.label ?? '');
@@ -112,7 +98,9 @@ export default function PackForm({ control, pack, takenLabels }) {
         )}
       </View>
       {series && (
-        <MutedText style={[styles.hint, styles.series]}>{series}</MutedText>
+        <MutedText style={[styles.hint, styles.series]}>
+          {series[0]} to {series.at(-1)}
+        </MutedText>
       )}
 
       <View {...section('note')}>

@@ -44,7 +44,6 @@ export default function PackOverview({ packId, history, now, onRetire }) {
       </View>
       {logs && (
         <>
-          <Caption role="heading">Volts per cell</Caption>
           <HistoryChart logs={logs} chemistry={pack.chemistry} now={now} />
           <Caption role="heading">Readings</Caption>
           {logs.length === 0 && (

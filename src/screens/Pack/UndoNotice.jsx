@@ -1,8 +1,8 @@
 import Notice from '../../components/common/Notice';
 import useUndo from '../../hooks/useUndo';
 
-export default function UndoNotice() {
-  const { message, problem, undo } = useUndo();
+export default function UndoNotice({ packId }) {
+  const { message, problem, undo } = useUndo(packId);
   return (
     message && (
       <Notice

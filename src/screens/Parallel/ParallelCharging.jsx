@@ -1,4 +1,5 @@
 import { SectionList, StyleSheet } from 'react-native';
+import ActionButton from '../../components/common/ActionButton';
 import Caption from '../../components/common/Caption';
 import EmptyState from '../../components/common/EmptyState';
 import FactRow from '../../components/common/FactRow';
@@ -8,9 +9,10 @@ import layout from '../../components/layout/styles';
 import TopBar from '../../components/layout/TopBar';
 import { PARALLEL_SPREAD } from '../../config/chemistries';
 import { HOURS } from '../../config/limits';
+import { ROUTES } from '../../config/routes';
 import { useParallelPlan } from '../../hooks/useFleet';
 import useMarking from '../../hooks/useMarking';
-import { describeKind } from '../../utils/formatters';
+import { countOf, describeKind } from '../../utils/formatters';
 import { formatCentivolts } from '../../utils/volts';
 import MarkFeedback from '../Pack/MarkFeedback';
 import UndoNotice from '../Pack/UndoNotice';
@@ -33,6 +35,8 @@ export default function ParallelCharging({ navigation }) {
   const { groups, alone, apart } = useParallelPlan();
   const marking = useMarking();
 
+  const unmeasured = apart.filter(({ isHazard }) => !isHazard);
+
   const sections = [
     {
       title: 'Can share a board',
@@ -43,7 +47,12 @@ export default function ParallelCharging({ navigation }) {
       ),
     },
     { title: 'No match: charge alone', data: alone, renderItem: renderAlone },
-    { title: 'Keep off the board', data: apart, renderItem: renderApart },
+    {
+      title: 'Keep off the board',
+      data: apart.filter(({ isHazard }) => isHazard),
+      renderItem: renderApart,
+    },
+    { title: 'Measure first', data: unmeasured, renderItem: renderApart },
   ].filter(section => section.data.length > 0);
 
   return (
@@ -76,7 +85,19 @@ export default function ParallelCharging({ navigation }) {
             <UndoNotice />
           </>
         }
-      />
+      >
+        {unmeasured.length > 0 && (
+          <ActionButton
+            grow
+            icon="playlist-check"
+            onPress={() =>
+              navigation.navigate(ROUTES.logRound, {
+                packIds: unmeasured.map(({ pack }) => pack.id),
+              })
+            }
+          >{`Measure ${countOf(unmeasured.length, 'pack')}`}</ActionButton>
+        )}
+      </BottomBar>
     </>
   );
 }

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   table: { gap: 14, paddingVertical: 16 },
   row: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 3 },
-  value: { flex: 5, textAlign: 'right' },
+  value: { flex: 5, textAlign: 'center' },
 });

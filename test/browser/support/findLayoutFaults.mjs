@@ -36,7 +36,7 @@ export default function findLayoutFaults() {
 
   const visible = selector =>
     [...scope.querySelectorAll(selector)].filter(element =>
-      element.checkVisibility(),
+      element.checkVisibility({ visibilityProperty: true }),
     );
   const texts = visible('div[dir]:not([aria-hidden]), h1')
     .filter(element => element.firstChild?.nodeType === Node.TEXT_NODE)
