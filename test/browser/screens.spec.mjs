@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import enlargeText from './support/enlargeText.mjs';
 import findLayoutFaults from './support/findLayoutFaults.mjs';
 import { test } from './support/fixtures.mjs';
 
@@ -8,6 +9,7 @@ const SIZES = [
   [375, 667],
   [390, 844],
   [430, 932],
+  [375, 667, 2],
 ];
 
 const LONG = 'BANDO-FREESTYLE-SPARE-01';
@@ -162,8 +164,8 @@ async function axeFaults(page) {
   );
 }
 
-for (const [width, height] of SIZES) {
-  test.describe(`at ${width}×${height}`, () => {
+for (const [width, height, textScale = 1] of SIZES) {
+  test.describe(`at ${width}×${height}, text ×${textScale}`, () => {
     test.use({ viewport: { width, height } });
 
     for (const [tourName, tour] of Object.entries(TOURS)) {
@@ -177,10 +179,11 @@ for (const [width, height] of SIZES) {
             await expect(pilot.text(awaitedText)).toBeVisible();
           }
           await page.evaluate(() => document.fonts.ready);
+          await page.evaluate(enlargeText, textScale);
           expect.soft(await axeFaults(page), name).toEqual([]);
           expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
           await page.screenshot({
-            path: `test-results/screens/${width}/${name}.png`,
+            path: `test-results/screens/${width}-text-${textScale}/${name}.png`,
           });
         });
       });

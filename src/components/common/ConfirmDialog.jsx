@@ -28,6 +28,7 @@ export default function ConfirmDialog({
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
           <ScrollView
+            tabIndex={0}
             contentContainerStyle={styles.body}
             keyboardShouldPersistTaps="handled"
           >

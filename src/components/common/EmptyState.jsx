@@ -7,7 +7,7 @@ import MutedText from './MutedText';
 
 export default function EmptyState({ icon, title, message, children }) {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       {icon ? <Glyph name={icon} size={72} /> : <Logo size={128} />}
       <Text variant="headlineMedium" role="heading" style={styles.centred}>
         {title}

@@ -3,7 +3,14 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { colors, fontScaleCaps, sizes } from '../../config/theme';
 
 /** @param {{value: string, label: string}[]} props.options */
-export default function Segments({ label, options, value, onChange, style }) {
+export default function Segments({
+  label,
+  options,
+  value,
+  onChange,
+  snug,
+  style,
+}) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map(option => {
@@ -13,7 +20,11 @@ export default function Segments({ label, options, value, onChange, style }) {
             key={option.value}
             role="radio"
             aria-checked={chosen}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[
+              styles.segment,
+              snug && styles.snug,
+              chosen && styles.chosen,
+            ]}
             onPress={() => onChange(option.value)}
           >
             <Text
@@ -37,8 +48,10 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     overflow: 'hidden',
   },
+  snug: { flexBasis: 'auto', minWidth: sizes.touch },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     height: sizes.touch,
     alignItems: 'center',
     justifyContent: 'center',

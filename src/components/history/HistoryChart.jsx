@@ -30,6 +30,7 @@ export default memo(function HistoryChart({ logs, chemistry, now }) {
           <Caption role="heading">Volts per cell</Caption>
         </View>
         <Segments
+          snug
           label="Chart range"
           options={RANGES}
           value={range}
@@ -53,7 +54,9 @@ export default memo(function HistoryChart({ logs, chemistry, now }) {
           />
         )}
         {series.points.length === 0 && (
-          <MutedText style={styles.empty}>{summary}</MutedText>
+          <MutedText allowFontScaling={false} style={styles.empty}>
+            {summary}
+          </MutedText>
         )}
       </View>
     </View>
@@ -62,7 +65,7 @@ export default memo(function HistoryChart({ logs, chemistry, now }) {
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', marginTop: 4 },
-  ranges: { width: 222, marginTop: 8 },
+  ranges: { width: 208, marginTop: 8 },
   plot: { height: PLOT_HEIGHT },
   empty: {
     position: 'absolute',

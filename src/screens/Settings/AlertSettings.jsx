@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Glyph from '../../components/common/Glyph';
 import ListRow from '../../components/common/ListRow';
-import MutedText from '../../components/common/MutedText';
 import Notice from '../../components/common/Notice';
 import SwitchRow from '../../components/common/SwitchRow';
 import { PERMISSION } from '../../config/premium';
@@ -54,12 +53,10 @@ export default function AlertSettings({ run, onLocked }) {
       <ListRow
         icon="cellphone-cog"
         title="Notifications"
+        detail={PERMISSION_NAMES[permission]}
         accessibilityHint="Opens the system settings"
         onPress={openSettings}
       >
-        <MutedText style={styles.permission}>
-          {PERMISSION_NAMES[permission]}
-        </MutedText>
         <Glyph name="open-in-new" size={20} />
       </ListRow>
     </>
@@ -68,5 +65,4 @@ export default function AlertSettings({ run, onLocked }) {
 
 const styles = StyleSheet.create({
   warning: { marginTop: sizes.gap },
-  permission: { maxWidth: '38%' },
 });
