@@ -2,7 +2,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import useAppLifecycle from '../hooks/useAppLifecycle';
 import RenderError from '../screens/Recovery/RenderError';
 import UnreadableData from '../screens/Recovery/UnreadableData';
-import AppNavigation from './AppNavigation';
+import ScreenRouter from './ScreenRouter';
 
 /** Shows no screen that can write until the stored data has been read. */
 export default function LaunchGate() {
@@ -15,7 +15,7 @@ export default function LaunchGate() {
       {faults.length > 0 ? (
         <UnreadableData faults={faults} onRetry={retry} />
       ) : (
-        <AppNavigation />
+        <ScreenRouter />
       )}
     </ErrorBoundary>
   );

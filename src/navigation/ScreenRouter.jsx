@@ -8,7 +8,7 @@ import { navigationTheme } from '../config/theme';
 import useAlertPress from '../hooks/useAlertPress';
 import AppStack from './stacks/AppStack';
 
-export default memo(function AppNavigation() {
+export default memo(function ScreenRouter() {
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
 
