@@ -132,6 +132,8 @@ test('a mark that fails keeps the selection', async () => {
   expect(screen.getByText('1 selected')).toBeOnTheScreen();
   await tap('Close');
   expect(screen.queryByText("Couldn't save — try again")).toBeNull();
+  await tap('Select packs');
+  expect(screen.queryByText("Couldn't save — try again")).toBeNull();
 });
 
 test('a mark leaves out selected packs that a filter hides', async () => {

@@ -5,11 +5,9 @@ import Notice from '../../components/common/Notice';
 import BottomBar from '../../components/layout/BottomBar';
 import { ROUTES } from '../../config/routes';
 import useBackButton from '../../hooks/useBackButton';
-import useMarking from '../../hooks/useMarking';
 import usePackFilter from '../../hooks/usePackFilter';
 import useSelection from '../../hooks/useSelection';
 import { countOf } from '../../utils/formatters';
-import MarkFeedback from '../Pack/MarkFeedback';
 import UndoNotice from '../Pack/UndoNotice';
 import AlertWarning from './AlertWarning';
 import DashboardActions from './DashboardActions';
@@ -23,7 +21,6 @@ export default function Dashboard({ navigation }) {
   const filter = usePackFilter();
   const selection = useSelection(filter.packIds);
   const { selectedIds, endSelection } = selection;
-  const marking = useMarking(endSelection);
   useBackButton(
     selectedIds ? endSelection : filter.query !== null && filter.endSearch,
   );
@@ -61,7 +58,6 @@ export default function Dashboard({ navigation }) {
         />
       )}
       {filter.shownRed > 0 && <AlertWarning />}
-      {selectedIds ? <MarkFeedback marking={marking} /> : <UndoNotice />}
     </>
   );
 
@@ -96,20 +92,27 @@ export default function Dashboard({ navigation }) {
           onDetails={openDetails}
         />
       )}
-      <BottomBar notices={notices}>
-        {selectedIds ? (
-          <SelectionActions
-            disabled={selectedIds.length === 0 || marking.busy}
-            onMark={mode => marking.mark(selectedIds, mode)}
-            onRound={startRound}
-          />
-        ) : (
+      {selectedIds ? (
+        <SelectionActions
+          selection={selection}
+          notices={notices}
+          onRound={startRound}
+        />
+      ) : (
+        <BottomBar
+          notices={
+            <>
+              {notices}
+              <UndoNotice />
+            </>
+          }
+        >
           <DashboardActions
             canStartRound={!nothingShown}
             onRound={startRound}
           />
-        )}
-      </BottomBar>
+        </BottomBar>
+      )}
     </>
   );
 }
