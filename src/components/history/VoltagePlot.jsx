@@ -45,6 +45,12 @@ export default function VoltagePlot({ series, chemistry, now, width }) {
     [PLOT_HEIGHT - MARGIN.bottom, MARGIN.top],
   );
   const level = centivolts => y(toVolts(centivolts));
+  // A dead cell stretches the scale until the band is too thin to label.
+  const bandHeight = level(storageMin) - level(storageMax);
+  const bandEnds =
+    bandHeight >= theme.fonts.bodySmall.lineHeight
+      ? [storageMax, storageMin]
+      : [];
   const isSparse = points.length <= MAX_DOTS;
   const dots = points.filter(
     point =>
@@ -66,7 +72,7 @@ export default function VoltagePlot({ series, chemistry, now, width }) {
         x={left}
         y={level(storageMax)}
         width={right - left}
-        height={level(storageMin) - level(storageMax)}
+        height={bandHeight}
         fill={colors.green}
         opacity={0.3}
       />
@@ -84,7 +90,7 @@ export default function VoltagePlot({ series, chemistry, now, width }) {
           strokeDasharray="4 4"
         />
       ))}
-      {[chargedFrom, storageMax, storageMin, deepLowBelow].map(limit => (
+      {[chargedFrom, ...bandEnds, deepLowBelow].map(limit => (
         <AxisLabel key={limit} x={2} y={level(limit) + 5}>
           {formatCentivolts(limit)}
         </AxisLabel>

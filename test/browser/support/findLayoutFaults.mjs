@@ -38,7 +38,7 @@ export default function findLayoutFaults() {
     [...scope.querySelectorAll(selector)].filter(element =>
       element.checkVisibility({ visibilityProperty: true }),
     );
-  const texts = visible('div[dir]:not([aria-hidden]), h1')
+  const texts = visible('div[dir]:not([aria-hidden]), h1, svg text')
     .filter(element => element.firstChild?.nodeType === Node.TEXT_NODE)
     .map(element => ({
       element,
