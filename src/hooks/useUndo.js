@@ -15,7 +15,7 @@ export default function useUndo(packId) {
     if (!offer) {
       return undefined;
     }
-    // An undo that failed stays on offer until it works or is outdated.
+    // A notice whose undo failed does not withdraw the offer, so it can be retried.
     if (problem) {
       return clearProblem;
     }

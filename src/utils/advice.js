@@ -76,13 +76,20 @@ export function flagsFor(latest, chargedSince, now) {
   );
 }
 
-/** The warning that a mark would hide or go against, if any. */
-export function warningAgainstMark(pack, { log, cellCheck }, mode) {
+/** What makes a pack unsafe to charge as usual, if anything. */
+export function lowVoltageWarning({ log, cellCheck }) {
   if (hasDeadCell(cellCheck)) {
     return DEAD_CELL_ADVICE.action;
   }
-  if (log.status === STATUS.DEEP_LOW) {
-    return 'Deep low';
+  return log.status === STATUS.DEEP_LOW ? STATUS_ADVICE.DEEP_LOW.name : null;
+}
+
+/** The warning that a mark would hide or go against, if any. */
+export function warningAgainstMark(pack, latest, mode) {
+  const { log } = latest;
+  const tooLow = lowVoltageWarning(latest);
+  if (tooLow) {
+    return tooLow;
   }
   if (isOvercharged(pack, log)) {
     return 'Overcharged';

@@ -1,22 +1,17 @@
 import { PARALLEL_SPREAD } from '../config/chemistries';
 import { HOURS } from '../config/limits';
-import { DEAD_CELL_ADVICE, STATUS } from '../config/statuses';
-import { hasDeadCell, isUnbalanced } from './cellCheck';
+import { STATUS } from '../config/statuses';
+import { lowVoltageWarning } from './advice';
+import { isUnbalanced } from './cellCheck';
 import { groupBy, sum } from './collections';
 import { describeKind } from './formatters';
 import { isMarkMode } from './statusEngine';
 import { hoursSince } from './time';
 import { toCentivolts } from './volts';
 
-function hazardOf({ log, cellCheck }) {
-  if (hasDeadCell(cellCheck)) {
-    return DEAD_CELL_ADVICE.action;
-  }
-  if (log.status === STATUS.DEEP_LOW) {
-    return 'Deep low';
-  }
-  return isUnbalanced(cellCheck) ? 'Unbalanced' : null;
-}
+const hazardOf = latest =>
+  lowVoltageWarning(latest) ??
+  (isUnbalanced(latest.cellCheck) ? 'Unbalanced' : null);
 
 function reasonToMeasure(log, now) {
   if (!log) {

@@ -50,8 +50,8 @@ function describeRange(pack, mode) {
 }
 
 /**
- * Everything that a screen shows for an entry. `input` and `reading` are there
- * only when it can be saved.
+ * Everything that a screen shows for an entry. `input` is there only when it can
+ * be saved.
  */
 export function judgeEntry(pack, { text, mode }, lastCheck) {
   const input = { mode, centivolts: centivoltsOf(text) };
@@ -59,7 +59,7 @@ export function judgeEntry(pack, { text, mode }, lastCheck) {
   const readout = readoutOf(text, Boolean(reading));
   if (reading) {
     const banner = verdictFor(pack, reading, lastCheck);
-    return { readout, banner, input, reading };
+    return { readout, banner, input };
   }
 
   const range = describeRange(pack, mode);

@@ -20,7 +20,7 @@ export default memo(function StepChip({
   return (
     <TouchableRipple
       borderless
-      testID="step"
+
       role="tab"
       aria-selected={current}
       aria-label={[label, result, spoken].filter(Boolean).join(', ')}

@@ -14,8 +14,7 @@ export default function DashboardHeader({ filter, selection }) {
 
   if (selectedIds) {
     const hasAll =
-      selectedIds.length > 0 &&
-      filter.packIds.every(id => selectedIds.includes(id));
+      selectedIds.length > 0 && selectedIds.length === filter.packIds.length;
     return (
       <TopBar title={`${selectedIds.length} selected`} onClose={endSelection}>
         <ActionButton

@@ -1,4 +1,5 @@
 import { isTimestamp } from '../records';
+import { MINUTE_MS } from '../time';
 
 // Regular expressions rather than dayjs, which takes seconds on Hermes for a
 // large file.
@@ -83,7 +84,7 @@ export function readDate(text, order) {
   const offset = readOffset(time);
   return offset === null
     ? new Date(...date, ...clock).getTime()
-    : Date.UTC(...date, ...clock) - offset * 60_000;
+    : Date.UTC(...date, ...clock) - offset * MINUTE_MS;
 }
 
 /**
