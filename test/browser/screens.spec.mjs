@@ -107,6 +107,33 @@ const TOURS = {
     await look('nothing to charge', 'Every pack is full');
   },
 
+  async 'waiting and breaking'(pilot, look) {
+    await pilot.addPack('R6-01');
+    await pilot.page.evaluate(() => {
+      window.standIns.billing.buy = () => new Promise(() => {});
+    });
+    await pilot.tap('Settings', 'Get Premium', 'Buy Premium');
+    await look('Paywall, busy', 'Waiting for the store');
+    await pilot.tap('Close', 'Back');
+
+    // Quick Log formats 26.40 as it renders. Only that error is kept quiet.
+    await pilot.page.evaluate(() => {
+      const { prototype } = Number;
+      const { toFixed } = prototype;
+      const { error } = console;
+      const broken = new Error('Broken on purpose');
+      console.error = (...args) => args.includes(broken) || error(...args);
+      prototype.toFixed = function (digits) {
+        if (Number(this) === 26.4) {
+          throw broken;
+        }
+        return toFixed.call(this, digits);
+      };
+    });
+    await pilot.tap(pilot.tile('R6-01'));
+    await look('render error', 'Something went wrong');
+  },
+
   async 'Premium and files'(pilot, look) {
     await pilot.standIn('loadSamplePacks');
     await pilot.tap('Settings');
